@@ -1,0 +1,16 @@
+import {v5 as uuidV5} from 'uuid';
+
+const CATALOG_NAMESPACE = '37436e19-991e-493e-b7fb-8034886b414f';
+
+export function tidyName(name: string): string {
+    return name.normalize('NFC').trim().replace(/\s+/g, ' ');
+}
+
+export function nameKeyOf(name: string): string {
+    return tidyName(name).toLowerCase();
+}
+
+/** Derived from the name, so that two offline phones that create "Tahini" create one item. */
+export function catalogItemIdOf(name: string): string {
+    return uuidV5(nameKeyOf(name), CATALOG_NAMESPACE);
+}
