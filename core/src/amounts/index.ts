@@ -1,2 +1,3 @@
+export {formatAmount, readAmount, stepAmount} from './fields';
 export * from './quantities';
-export * from './units';
+export {canonicalUnit, COMMON_UNITS, convertQuantity} from './units';

@@ -1,0 +1,32 @@
+import {TOO_LARGE} from '../amounts/fields';
+import {MAX_QUANTITY} from '../amounts/quantities';
+import {MAX_UNIT_LENGTH} from '../amounts/units';
+
+const MAX_NAME_LENGTH = 60;
+const MAX_NOTE_LENGTH = 120;
+
+export interface ReadItem {
+    name: string;
+    quantity: number | null;
+    unit: string | null;
+    note: string | null;
+}
+
+export type IsKnownName = (name: string) => boolean;
+
+/** Why an item can't be added as it was read, in words for the person who typed it. */
+export function problemWithItem({name, quantity, unit, note}: ReadItem): string | undefined {
+    if (name === '') {
+        return 'Type the name of the item.';
+    }
+    if (name.length > MAX_NAME_LENGTH) {
+        return `A name can have at most ${MAX_NAME_LENGTH} characters. This one has ${name.length}.`;
+    }
+    if (note !== null && note.length > MAX_NOTE_LENGTH) {
+        return `A note can have at most ${MAX_NOTE_LENGTH} characters. This one has ${note.length}.`;
+    }
+    if (unit !== null && unit.length > MAX_UNIT_LENGTH) {
+        return `A unit can have at most ${MAX_UNIT_LENGTH} characters.`;
+    }
+    return quantity !== null && quantity > MAX_QUANTITY ? TOO_LARGE : undefined;
+}
