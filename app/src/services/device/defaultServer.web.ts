@@ -1,0 +1,3 @@
+export function readDefaultServer(): string {
+    return location.origin;
+}

@@ -1,0 +1,14 @@
+import type {Network} from './types';
+
+export function createNetwork(): Network {
+    return {
+        watch(listener) {
+            const watching = new AbortController();
+            const report = (): void => listener(navigator.onLine);
+            window.addEventListener('online', report, {signal: watching.signal});
+            window.addEventListener('offline', report, {signal: watching.signal});
+            report();
+            return () => watching.abort();
+        },
+    };
+}
