@@ -1,0 +1,56 @@
+import {AISLES, type ReferenceData} from '../reference';
+import {guessAisle, looksLikeFood} from './classification';
+import {createMatcher, type ItemChoice, type KnownItem, type Matcher} from './matcher';
+import {catalogItemIdOf, nameKeyOf, tidyName} from './names';
+import {plainerNames} from './preparation';
+import {findSpelling} from './spellings';
+import {createSuggester, type Suggester} from './suggestions';
+
+export interface ItemIndex {
+    /** Exact, then singular or plural, then another name for the same thing. The home's own row wins. */
+    match: Matcher;
+    /** The match, or else a new item with the name as typed. Never a fuzzy guess. */
+    resolve(text: string): ItemChoice;
+    /** As `match`, tried again without preparation words. */
+    matchIngredient: Matcher;
+    resolveIngredient(text: string): ItemChoice;
+    /** The place in a walk through the shop. Names that give no clue come last. */
+    aisleRank(name: string): number;
+    keepingDays(name: string): number | undefined;
+    suggest: Suggester;
+}
+
+/** Leaves "iPhone cable" alone, and letters such as ß whose capital would change the name's key. */
+function withCapital(name: string): string {
+    const capitalised = name.charAt(0).toUpperCase() + name.slice(1);
+    const [firstWord = ''] = name.split(' ', 1);
+    return firstWord === firstWord.toLowerCase() && nameKeyOf(capitalised) === nameKeyOf(name) ? capitalised : name;
+}
+
+/** Costs nothing until it is asked something, so it can be made anew whenever the catalog changes. */
+export function createItemIndex(reference: ReferenceData, catalog: readonly KnownItem[] = []): ItemIndex {
+    const match = createMatcher(reference, catalog);
+
+    function newItem(text: string): ItemChoice {
+        const name = withCapital(tidyName(text));
+        return {id: catalogItemIdOf(name), name, isFood: looksLikeFood(reference, name)};
+    }
+
+    function matchIngredient(text: string): ItemChoice | undefined {
+        return match(text) ?? plainerNames(text).map(match).find(Boolean);
+    }
+
+    return {
+        match,
+        resolve: text => match(text) ?? newItem(text),
+        matchIngredient,
+        resolveIngredient: text => matchIngredient(text) ?? newItem(plainerNames(text).at(-1) ?? text),
+        aisleRank(name) {
+            const aisle = findSpelling(reference, nameKeyOf(name))?.item.aisle ?? guessAisle(reference, name);
+            const rank = AISLES.findIndex(known => known === aisle);
+            return rank < 0 ? AISLES.length : rank;
+        },
+        keepingDays: name => findSpelling(reference, nameKeyOf(name))?.item.keeps,
+        suggest: createSuggester(reference, catalog, match),
+    };
+}

@@ -1,0 +1,56 @@
+import type {ReferenceData} from '../reference';
+import {lazy, oncePer} from './caching';
+import {catalogItemIdOf, nameKeyOf} from './names';
+import {numberForms} from './plurals';
+import {exactSpelling, findSpelling, namesOf, type Spelling} from './spellings';
+
+export interface ItemChoice {
+    id: string;
+    name: string;
+    isFood: boolean;
+}
+
+/** A row of a home's catalog. */
+export interface KnownItem extends ItemChoice {
+    nameKey: string;
+    hidden: boolean;
+}
+
+export type Matcher = (text: string) => ItemChoice | undefined;
+
+export const choiceOfSpelling = oncePer(({name, item}: Spelling): ItemChoice => ({
+    id: catalogItemIdOf(name),
+    name,
+    isFood: item.isFood,
+}));
+
+const everyKeyOf = oncePer((item: Spelling['item']) => namesOf(item).flatMap(name => numberForms(nameKeyOf(name))));
+
+export function createMatcher(reference: ReferenceData, catalog: readonly KnownItem[]): Matcher {
+    const rowsByKey = lazy(() => {
+        const rows = new Map<string, KnownItem>();
+        catalog.forEach(row => rows.set(row.nameKey, row));
+        return rows;
+    });
+
+    function relatedRow(key: string, spelling: Spelling | undefined): KnownItem | undefined {
+        const keys = spelling
+            ? // A plural can be another thing: pepper is a spice and peppers are vegetables.
+              [...numberForms(key), ...everyKeyOf(spelling.item)].filter(
+                  form => (exactSpelling(reference, form) ?? spelling).item === spelling.item,
+              )
+            : numberForms(key);
+        return keys.map(form => rowsByKey().get(form)).find(Boolean);
+    }
+
+    return text => {
+        const key = nameKeyOf(text);
+        if (key === '') {
+            return undefined;
+        }
+        const exactRow = rowsByKey().get(key);
+        const spelling = exactRow ? undefined : findSpelling(reference, key);
+        const row = exactRow ?? relatedRow(key, spelling);
+        return row ? {id: row.id, name: row.name, isFood: row.isFood} : spelling && choiceOfSpelling(spelling);
+    };
+}

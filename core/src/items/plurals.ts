@@ -1,0 +1,22 @@
+import pluralize from 'pluralize';
+
+/**
+ * The key, then what it may be in the other number. Inflecting what is sought spares inflecting every known name.
+ * The plain endings cover what pluralize gets wrong (cookies, chillies, mangoes) or will not count (cheeses).
+ */
+export function numberForms(key: string): string[] {
+    const forms = [key, pluralize.singular(key), pluralize.plural(key)];
+    if (/[^s]s$/.test(key)) {
+        forms.push(key.slice(0, -1));
+    }
+    if (/[io]es$/.test(key)) {
+        forms.push(key.slice(0, -2));
+    }
+    if (/[io]$/.test(key)) {
+        forms.push(`${key}es`);
+    }
+    if (!key.endsWith('s')) {
+        forms.push(`${key}s`);
+    }
+    return [...new Set(forms)];
+}

@@ -1,0 +1,42 @@
+import preparationWords from '../reference/preparation-words.json';
+import {nameKeyOf, tidyName} from './names';
+
+const PREPARATION = new Set(preparationWords);
+const BRACKETS = /\([^()]*\)|\[[^[\]]*\]/g;
+const REMARK =
+    / (?:to taste|to serve|to garnish|as needed|if needed|as required|at room temperature|cut in|cut into|for|plus)(?: .*)?$/i;
+const TAP_WATER = /^(?:(?:hot|tap|ice|iced|plain|filtered|simmering|just-boiled|or) )*water$/;
+
+function isPreparation(word: string | undefined): boolean {
+    return word !== undefined && PREPARATION.has(word.toLowerCase());
+}
+
+function isJoiner(word: string | undefined): boolean {
+    return word !== undefined && /^(?:and|or|of|&)$/i.test(word);
+}
+
+/**
+ * Ever plainer names for an ingredient, starting with its own. Words go one at a time, because some belong to the
+ * product: "fresh minced beef" is minced beef before it is beef.
+ */
+export function plainerNames(text: string): string[] {
+    const clauses = text
+        .replace(BRACKETS, ' ')
+        .split(/[,;]/)
+        .map(clause => tidyName(clause).replace(REMARK, '').split(' '));
+    const words = clauses.find(clause => clause.some(word => word !== '' && !isPreparation(word))) ?? [];
+    const names = [tidyName(text), words.join(' ')];
+    while (words.length > 1 && (isPreparation(words.at(-1)) || isJoiner(words.at(-1)))) {
+        words.pop();
+        names.push(words.join(' '));
+    }
+    while (words.length > 1 && (isPreparation(words[0]) || isJoiner(words[0]))) {
+        words.shift();
+        names.push(words.join(' '));
+    }
+    return [...new Set(names)].filter(name => name !== '');
+}
+
+export function isTapWater(name: string): boolean {
+    return plainerNames(name).some(plainer => TAP_WATER.test(nameKeyOf(plainer)));
+}
