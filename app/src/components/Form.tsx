@@ -1,0 +1,26 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {sizes} from '../styles';
+
+/** Scrolls the focused field, and the error under it, clear of the keyboard. Rows run edge to edge in it. */
+export function Form({children}: {children: ReactNode}): ReactElement {
+    return (
+        <KeyboardAwareScrollView
+            bottomOffset={72}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+        </KeyboardAwareScrollView>
+    );
+}
+
+/** Gives fields, buttons and paragraphs their margins and the space between them. */
+export function Fields({style, ...rest}: ViewProps): ReactElement {
+    return <View {...rest} style={[styles.fields, style]} />;
+}
+
+const styles = StyleSheet.create({
+    content: {paddingBottom: 2 * sizes.gutter},
+    fields: {gap: sizes.gutter, padding: sizes.gutter},
+});

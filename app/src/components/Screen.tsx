@@ -1,0 +1,39 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {selectIsOffline, selectStage, selectStorageFailed, selectWaitingCount, useAppSelector} from '../store';
+import {makeStyles} from '../styles';
+import {StatusStrip} from './StatusStrip';
+
+function offlineText(waiting: number): string {
+    if (waiting === 0) {
+        return 'Offline. Changes will sync when you reconnect.';
+    }
+    return `Offline. ${waiting} ${waiting === 1 ? 'change' : 'changes'} will sync when you reconnect.`;
+}
+
+function OfflineStrip(): ReactElement {
+    return (
+        <StatusStrip tone="warning" icon="cloud-off-outline" text={offlineText(useAppSelector(selectWaitingCount))} />
+    );
+}
+
+/** The root of every screen: clear of the notch and the home bar, under any strips about syncing. */
+export function Screen({children}: PropsWithChildren): ReactElement {
+    const isOffline = useAppSelector(state => selectStage(state) === 'ready' && selectIsOffline(state));
+    const isStorageFull = useAppSelector(selectStorageFailed);
+    return (
+        <SafeAreaView style={useStyles().screen}>
+            {isOffline && <OfflineStrip />}
+            {isStorageFull && (
+                <StatusStrip
+                    tone="danger"
+                    icon="alert-circle-outline"
+                    text="This device’s storage is full. Free some space, or unsent changes will be lost when the app closes."
+                />
+            )}
+            {children}
+        </SafeAreaView>
+    );
+}
+
+const useStyles = makeStyles(colors => ({screen: {flex: 1, backgroundColor: colors.background}}));

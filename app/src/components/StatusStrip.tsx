@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {sizes, useColors, type ColorName} from '../styles';
+import {Button} from './Button';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+const tones = {
+    info: {fill: 'accentTint', ink: 'text'},
+    warning: {fill: 'warningTint', ink: 'warning'},
+    danger: {fill: 'dangerTint', ink: 'danger'},
+} satisfies Record<string, {fill: ColorName; ink: ColorName}>;
+
+interface Props {
+    text: string;
+    tone?: keyof typeof tones;
+    icon?: IconName;
+    action?: {title: string; onPress: () => void};
+}
+
+export function StatusStrip({text, tone = 'info', icon, action}: Props): ReactElement {
+    const {fill, ink} = tones[tone];
+    return (
+        <View style={[styles.strip, {backgroundColor: useColors()[fill]}]}>
+            {icon && <Icon name={icon} size={16} color={ink} />}
+            <Text role="status" aria-live="polite" variant="detail" color={ink} style={styles.text}>
+                {text}
+            </Text>
+            {action && <Button compact kind="plain" {...action} style={styles.action} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: sizes.gutter},
+    text: {flex: 1, paddingVertical: 6},
+    action: {marginRight: -sizes.gap},
+});

@@ -1,0 +1,7 @@
+import {HomeSetup} from './HomeSetup';
+import {SignIn} from './SignIn';
+
+export const screens = {
+    'Account/SignIn': () => SignIn,
+    'Account/HomeSetup': () => HomeSetup,
+};

@@ -1,0 +1,5 @@
+import {GroceryList} from './List';
+
+export const screens = {
+    'Grocery/List': () => GroceryList,
+};

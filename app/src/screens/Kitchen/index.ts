@@ -1,0 +1,5 @@
+import {KitchenList} from './List';
+
+export const screens = {
+    'Kitchen/List': () => KitchenList,
+};

@@ -1,0 +1,5 @@
+import {PlannerList} from './List';
+
+export const screens = {
+    'Planner/List': () => PlannerList,
+};

@@ -1,0 +1,5 @@
+import {RecipesList} from './List';
+
+export const screens = {
+    'Recipes/List': () => RecipesList,
+};

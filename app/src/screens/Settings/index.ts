@@ -1,0 +1,5 @@
+import {SettingsList} from './List';
+
+export const screens = {
+    'Settings/List': () => SettingsList,
+};

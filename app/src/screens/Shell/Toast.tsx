@@ -1,0 +1,78 @@
+import {useEffect, type ReactElement} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Navigation} from 'react-native-navigation';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Text, Touchable} from '../../components';
+import {fonts, makeStyles, sizes} from '../../styles';
+import type {ToastAction} from '../../utils/navigation/overlays';
+
+interface Props {
+    text: string;
+    actions: ToastAction[];
+    onDone: () => void;
+}
+
+const BASE_MS = 3000;
+const MS_PER_CHARACTER = 50;
+const ACTION_MS = 3000;
+
+/** How far the tab bar, the home bar or the keyboard reaches up the screen. */
+function useCoveredHeight(): number {
+    const {bottom} = useSafeAreaInsets();
+    const keyboard = useKeyboardState(state => (state.isVisible ? state.height : 0));
+    // Only iOS counts the home bar as part of the tab bar.
+    const tabs = Navigation.constantsSync().bottomTabsHeight + (Platform.OS === 'ios' ? 0 : bottom);
+    return Math.max(bottom, tabs, keyboard);
+}
+
+export function Toast({text, actions, onDone}: Props): ReactElement {
+    const styles = useStyles();
+    const duration = BASE_MS + text.length * MS_PER_CHARACTER + actions.length * ACTION_MS;
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(text);
+        const timer = setTimeout(onDone, duration);
+        return () => clearTimeout(timer);
+    }, [text, duration, onDone]);
+
+    return (
+        <View style={[styles.place, {bottom: useCoveredHeight()}]}>
+            <View testID="toast" style={styles.toast}>
+                <Text color="onFill" style={styles.text}>
+                    {text}
+                </Text>
+                {actions.map(({title, onPress}) => (
+                    <Touchable
+                        key={title}
+                        style={styles.action}
+                        onPress={() => {
+                            onDone();
+                            onPress();
+                        }}>
+                        <Text variant="control" color="toastAction" style={styles.actionTitle}>
+                            {title}
+                        </Text>
+                    </Touchable>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(colors => ({
+    place: {position: 'absolute', left: 0, right: 0, alignItems: 'center', padding: 12, pointerEvents: 'box-none'},
+    toast: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        width: '100%',
+        maxWidth: sizes.column,
+        minHeight: sizes.target,
+        paddingHorizontal: sizes.gap,
+        borderRadius: sizes.radius,
+        backgroundColor: colors.toast,
+        pointerEvents: 'box-none',
+    },
+    text: {flex: 1, padding: sizes.gap, fontSize: 14, lineHeight: 20, pointerEvents: 'none'},
+    action: {minHeight: sizes.target, minWidth: sizes.target, justifyContent: 'center', paddingHorizontal: sizes.gap},
+    actionTitle: {fontFamily: fonts.semiBold},
+}));

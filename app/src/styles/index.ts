@@ -1,0 +1,2 @@
+export {makeStyles, useColors} from './theme';
+export {fonts, sizes, type ColorName} from './tokens';

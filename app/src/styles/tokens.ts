@@ -1,0 +1,66 @@
+const fills = {
+    red: '#c92a37',
+    amber: '#ffc53d',
+    green: '#2e8540',
+    /** Text on the red and green fills, and on a toast. */
+    onFill: '#ffffff',
+    onAmber: '#3d2c00',
+    toastAction: '#a8d1ff',
+};
+
+const light = {
+    ...fills,
+    background: '#ffffff',
+    section: '#f1f3f5',
+    divider: '#e2e5e9',
+    /** The edge of a field and the track of a switch that is off. */
+    outline: '#848e99',
+    text: '#1b1f24',
+    muted: '#5c6670',
+    accent: '#1668c4',
+    accentTint: '#e6f0fb',
+    onAccent: '#ffffff',
+    /** Red, amber and green as text, on the background or on their own tints. */
+    danger: '#c02634',
+    dangerTint: '#fde8ea',
+    warning: '#5c4300',
+    warningTint: '#ffe8a3',
+    success: '#1f6b30',
+    successTint: '#dcf2e0',
+    toast: '#252b33',
+    backdrop: 'rgba(0, 0, 0, 0.45)',
+    /** Dialogs and sheets. */
+    raised: '#ffffff',
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+    ...fills,
+    background: '#14171b',
+    section: '#1f242a',
+    divider: '#2c333b',
+    outline: '#6b7682',
+    text: '#eef1f4',
+    muted: '#9ba6b2',
+    accent: '#74b3f7',
+    accentTint: '#18293d',
+    onAccent: '#0b1a2b',
+    danger: '#ff8f98',
+    dangerTint: '#3d1a1e',
+    warning: '#ffdf8a',
+    warningTint: '#3f3210',
+    success: '#8fdba0',
+    successTint: '#17331e',
+    toast: '#39424d',
+    backdrop: 'rgba(0, 0, 0, 0.65)',
+    raised: '#1a1e23',
+};
+
+export const palettes = {light, dark};
+
+/** Weight is chosen by family, never by fontWeight, which Android would fake. */
+export const fonts = {regular: 'Inter-Regular', medium: 'Inter-Medium', semiBold: 'Inter-SemiBold'};
+
+export const sizes = {gutter: 16, gap: 8, row: 56, target: 48, radius: 10, column: 640};

@@ -1,0 +1,57 @@
+import {useEffect} from 'react';
+import {Keyboard} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {useScreenScope, type ScreenScope} from './context';
+import {leavingOptions} from './options';
+import {confirm} from './overlays';
+
+export const CLOSE_BUTTON = 'close';
+const WAYS_OUT = [CLOSE_BUTTON, 'RNN.back', 'RNN.hardwareBackButton'];
+
+export function closeScreen({componentId, isModal}: ScreenScope): void {
+    Keyboard.dismiss();
+    const closing = isModal ? Navigation.dismissModal(componentId) : Navigation.pop(componentId);
+    // A second tap, or a row deleted under its editor, closes a screen that is already going.
+    closing.catch(() => undefined);
+}
+
+async function leave(scope: ScreenScope): Promise<void> {
+    const mayLeave =
+        !scope.edits.areUnsaved ||
+        (await confirm({
+            title: 'Discard your changes?',
+            message: 'They have not been saved.',
+            confirm: 'Discard',
+            cancel: 'Keep editing',
+            destructive: true,
+        }));
+    if (mayLeave) {
+        closeScreen(scope);
+    }
+}
+
+/** Answers a modal's close button, and the ways out that `useLeaveGuard` holds back. Returns how to stop. */
+export function watchWaysOut(scope: ScreenScope): () => void {
+    const subscriptions = [
+        Navigation.events().registerNavigationButtonPressedListener(({componentId, buttonId}) => {
+            if (componentId === scope.componentId && WAYS_OUT.includes(buttonId)) {
+                void leave(scope);
+            }
+        }),
+        Navigation.events().registerModalAttemptedToDismissListener(() => {
+            if (scope.isModal && scope.visibility.has(scope.componentId)) {
+                void leave(scope);
+            }
+        }),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+/** Asks before the user leaves with unsaved edits. `close()` never asks. */
+export function useLeaveGuard(isDirty: boolean): void {
+    const {componentId, edits} = useScreenScope();
+    useEffect(() => {
+        edits.areUnsaved = isDirty;
+        Navigation.mergeOptions(componentId, leavingOptions(!isDirty));
+    }, [componentId, edits, isDirty]);
+}
