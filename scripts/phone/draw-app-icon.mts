@@ -11,7 +11,7 @@ const MARK = [
     'M7.9 15.9l3 3l5.2 -5.2l-1.2 -1.2l-4 4l-1.8 -1.8z',
 ].join('');
 
-const APP = join(import.meta.dirname, '../app');
+const APP = join(import.meta.dirname, '../../app');
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/SharedKitchen/Images.xcassets';
 

@@ -1,0 +1,6 @@
+// First, because Hermes has no crypto.getRandomValues and every new id needs it.
+import 'react-native-get-random-values';
+import {launch} from './src/launch';
+import {createDevice} from './src/services/device/createDevice';
+
+launch(createDevice());
