@@ -2,7 +2,7 @@ import {BUNDLED_REFERENCE} from '../reference';
 import {lazy} from './caching';
 import {choiceOfSpelling, type ItemChoice} from './matcher';
 import {nameKeyOf} from './names';
-import {exactSpelling, spellingsOf} from './spellings';
+import {spellingAsWritten, spellingsOf} from './spellings';
 
 const choicesById = lazy(
     () =>
@@ -19,5 +19,6 @@ export function referenceItemById(id: string): ItemChoice | undefined {
 }
 
 export function isReferenceName(name: string): boolean {
-    return exactSpelling(BUNDLED_REFERENCE, nameKeyOf(name)) !== undefined;
+    const key = nameKeyOf(name);
+    return spellingAsWritten(BUNDLED_REFERENCE, key)?.key === key;
 }

@@ -2,7 +2,7 @@ import type {ReferenceData} from '../reference';
 import {lazy, oncePer} from './caching';
 import {catalogItemIdOf, nameKeyOf} from './names';
 import {numberForms} from './plurals';
-import {exactSpelling, findSpelling, namesOf, type Spelling} from './spellings';
+import {spellingAsWritten, findSpelling, namesOf, type Spelling} from './spellings';
 
 export interface ItemChoice {
     id: string;
@@ -37,7 +37,7 @@ export function createMatcher(reference: ReferenceData, catalog: readonly KnownI
         const keys = spelling
             ? // A plural can be another thing: pepper is a spice and peppers are vegetables.
               [...numberForms(key), ...everyKeyOf(spelling.item)].filter(
-                  form => (exactSpelling(reference, form) ?? spelling).item === spelling.item,
+                  form => (spellingAsWritten(reference, form) ?? spelling).item === spelling.item,
               )
             : numberForms(key);
         return keys.map(form => rowsByKey().get(form)).find(Boolean);

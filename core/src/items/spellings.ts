@@ -5,7 +5,16 @@ import {numberForms} from './plurals';
 /** One of the names that a reference item goes by. */
 export interface Spelling {
     name: string;
+    /** The name's key. The reference's names are tidy already, so this is only lower case. */
+    key: string;
     item: ReferenceItem;
+}
+
+const PUNCTUATION = /[-'’&]/;
+
+/** "All purpose flour" is all-purpose flour, and phones type curly apostrophes. */
+function withoutPunctuation(key: string): string {
+    return key.replace(/-/g, ' ').replace(/['’]/g, '').replace(/ & /g, ' and ');
 }
 
 export function namesOf(item: ReferenceItem): string[] {
@@ -13,28 +22,31 @@ export function namesOf(item: ReferenceItem): string[] {
 }
 
 export const spellingsOf = oncePer((reference: ReferenceData): Spelling[] =>
-    reference.items.flatMap(item => namesOf(item).map(name => ({name, item}))),
+    reference.items.flatMap(item => namesOf(item).map(name => ({name, key: name.toLowerCase(), item}))),
 );
 
 const spellingsByKey = oncePer((reference: ReferenceData) => {
     const byKey = new Map<string, Spelling>();
-    for (const spelling of spellingsOf(reference)) {
-        // The reference's names are tidy already, so lower case is all that their keys need.
-        byKey.set(spelling.name.toLowerCase(), spelling);
-    }
+    spellingsOf(reference).forEach(spelling => {
+        byKey.set(spelling.key, spelling);
+        if (PUNCTUATION.test(spelling.key) && !byKey.has(withoutPunctuation(spelling.key))) {
+            byKey.set(withoutPunctuation(spelling.key), spelling);
+        }
+    });
     return byKey;
 });
 
-export function exactSpelling(reference: ReferenceData, key: string): Spelling | undefined {
-    return spellingsByKey(reference).get(key);
+/** In the number that it is written in. */
+export function spellingAsWritten(reference: ReferenceData, key: string): Spelling | undefined {
+    const byKey = spellingsByKey(reference);
+    return byKey.get(key) ?? (PUNCTUATION.test(key) ? byKey.get(withoutPunctuation(key)) : undefined);
 }
 
 export function findSpelling(reference: ReferenceData, key: string): Spelling | undefined {
-    const byKey = spellingsByKey(reference);
     return (
-        byKey.get(key) ??
+        spellingAsWritten(reference, key) ??
         numberForms(key)
-            .map(form => byKey.get(form))
+            .map(form => spellingAsWritten(reference, form))
             .find(Boolean)
     );
 }
