@@ -2,6 +2,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import sharp from 'sharp';
+import {APP} from './project.mjs';
 
 const BLUE = '#1668c4';
 // On a 24 by 24 grid: a roof as the lid of a pot, with a tick cut out of it.
@@ -11,7 +12,6 @@ const MARK = [
     'M7.9 15.9l3 3l5.2 -5.2l-1.2 -1.2l-4 4l-1.8 -1.8z',
 ].join('');
 
-const APP = join(import.meta.dirname, '../../app');
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/SharedKitchen/Images.xcassets';
 

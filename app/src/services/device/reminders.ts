@@ -18,14 +18,21 @@ function toPermission({authorizationStatus}: NotificationSettings): ReminderPerm
 function watchTaps(): Reminders['onOpen'] {
     const listeners = new Set<() => void>();
     let tapWaiting = false;
+    const tapped = (): void => {
+        tapWaiting = listeners.size === 0;
+        listeners.forEach(listener => listener());
+    };
     const onEvent = ({type}: Event): void => {
         if (type === EventType.PRESS) {
-            tapWaiting = listeners.size === 0;
-            listeners.forEach(listener => listener());
+            tapped();
         }
     };
     notifee.onForegroundEvent(onEvent);
     notifee.onBackgroundEvent(async event => onEvent(event));
+    // Android drops an event that comes before the app's code is running.
+    if (Platform.OS === 'android') {
+        void notifee.getInitialNotification().then(notification => notification && tapped());
+    }
 
     return listener => {
         listeners.add(listener);

@@ -15,9 +15,10 @@ export function createSharing(): Sharing {
         // Android crashes on shared text near 1 MB, so the library writes a file and shares that.
         async shareFile(name, json) {
             await FileShare.open({
-                url: `data:application/json;base64,${fromByteArray(new TextEncoder().encode(json))}`,
+                urls: [`data:application/json;base64,${fromByteArray(new TextEncoder().encode(json))}`],
                 type: 'application/json',
-                filename: name,
+                // With the singular `filename`, Android adds a second extension.
+                filenames: [name],
                 useInternalStorage: true,
                 failOnCancel: false,
             });

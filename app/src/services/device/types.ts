@@ -42,7 +42,7 @@ export interface Reminders {
     /** Replaces a reminder with the same id. One whose time has passed is not set. */
     schedule(reminder: Reminder): Promise<void>;
     cancel(ids: string[]): Promise<void>;
-    /** Calls the listener when a reminder is tapped, also for the tap that started the app. */
+    /** Calls the listener when a reminder is tapped. The tap that started the app may be reported twice. */
     onOpen(listener: () => void): Unsubscribe;
 }
 
