@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+        <meta name="color-scheme" content="light dark" />
+        <title>Shared Kitchen</title>
+        <link rel="icon" href="/icon.svg" />
+        <link rel="apple-touch-icon" href="/icon-192.png" />
+        <link rel="stylesheet" href="./page.css" />
+        <script type="module" src="./main.ts"></script>
+    </head>
+    <body>
+        <noscript>Shared Kitchen needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>

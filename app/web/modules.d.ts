@@ -1,0 +1,5 @@
+declare module '*.css';
+
+declare module 'subset-font' {
+    export default function subsetFont(font: Buffer, text: string, options: object): Promise<Buffer>;
+}

@@ -1,0 +1,79 @@
+import {memo, useEffect, useRef, useState, useSyncExternalStore, type ReactElement} from 'react';
+import {TabBar, TopBar} from './Bars';
+import {components, frontPage, getState, on, optionsOf, type Page, type Stack} from './model';
+
+const subscribe = (listener: () => void): (() => void) => on('changed', listener).remove;
+
+const Content = memo(function Content({page}: {page: Page}): ReactElement {
+    const Component = components.get(page.name)!();
+    return <Component {...page.props} componentId={page.id} />;
+});
+
+function PageView({page, hasBack}: {page: Page; hasBack: boolean}): ReactElement {
+    const isInFront = page === frontPage();
+    const layer = useRef<HTMLDivElement>(null);
+    const lastFocused = useRef<HTMLElement>(null);
+
+    // The focus must not stay behind on a hidden screen. A text box is not returned to: it would raise the keyboard.
+    useEffect(() => {
+        const focused = document.activeElement;
+        if (isInFront && (focused === document.body || focused?.closest('[inert]'))) {
+            const target = lastFocused.current?.isConnected ? lastFocused.current : layer.current;
+            target?.focus({preventScroll: true});
+        }
+    }, [isInFront]);
+
+    return (
+        <div
+            ref={layer}
+            className="layer"
+            tabIndex={-1}
+            inert={!isInFront}
+            onFocus={({target}) => (lastFocused.current = target.matches('input, textarea') ? null : target)}>
+            <TopBar pageId={page.id} hasBack={hasBack} />
+            <main className="fill">
+                <Content page={page} />
+            </main>
+        </div>
+    );
+}
+
+/** A tab's screens are first drawn when it is first shown, and then kept. */
+function StackView({stack, isShown = true}: {stack: Stack; isShown?: boolean}): ReactElement[] {
+    const [wasShown, setWasShown] = useState(isShown);
+    if (isShown && !wasShown) {
+        setWasShown(true);
+    }
+    return wasShown ? stack.pages.map((page, index) => <PageView key={page.id} page={page} hasBack={index > 0} />) : [];
+}
+
+export function Frame(): ReactElement {
+    const {tabsId, stacks, currentTab, modals, overlays} = useSyncExternalStore(subscribe, getState);
+    const title = optionsOf(frontPage()?.id ?? '').topBar?.title?.text;
+    useEffect(() => {
+        document.title = title ? `${title} · Shared Kitchen` : 'Shared Kitchen';
+    }, [title]);
+
+    return (
+        <>
+            <div className="layer" inert={modals.length > 0}>
+                <div className="fill">
+                    {stacks.map((stack, index) => (
+                        <StackView key={stack.id} stack={stack} isShown={index === currentTab} />
+                    ))}
+                </div>
+                {tabsId && <TabBar />}
+            </div>
+            {modals.map(modal => (
+                <StackView key={modal.id} stack={modal} />
+            ))}
+            <div role="status">
+                {overlays.map(overlay => (
+                    <div key={overlay.id} className="overlay">
+                        <Content page={overlay} />
+                    </div>
+                ))}
+            </div>
+        </>
+    );
+}

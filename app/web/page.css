@@ -1,0 +1,172 @@
+/* The frame that a phone's navigation draws natively. The colour variables come from src/styles/tokens.ts. */
+@font-face {
+    font-family: Inter-Regular;
+    src: url('../assets/fonts/Inter-Regular.ttf');
+    font-display: swap;
+}
+@font-face {
+    font-family: Inter-Medium;
+    src: url('../assets/fonts/Inter-Medium.ttf');
+    font-display: swap;
+}
+@font-face {
+    font-family: Inter-SemiBold;
+    src: url('../assets/fonts/Inter-SemiBold.ttf');
+    font-display: swap;
+}
+@font-face {
+    font-family: MaterialDesignIcons;
+    src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+    font-display: block;
+}
+
+html,
+body {
+    height: 100%;
+    margin: 0;
+    overflow: hidden;
+    overscroll-behavior: none;
+}
+body {
+    background: var(--section);
+    color: var(--text);
+    -webkit-font-smoothing: antialiased;
+    -webkit-tap-highlight-color: transparent;
+}
+:focus-visible {
+    outline: 2px solid var(--accent);
+    outline-offset: -2px;
+}
+:is(button, [role]):focus-visible {
+    box-shadow: inset 0 0 0 4px var(--background);
+}
+/* Text boxes draw their own ring, and a screen takes the focus only to be read out. */
+:is(input, textarea, [tabindex='-1']):focus-visible {
+    outline: none;
+    box-shadow: none;
+}
+
+#root,
+[aria-modal] {
+    inset: var(--visible-top, 0) 0 var(--keyboard, 0) 0;
+}
+#root {
+    position: fixed;
+    max-width: var(--column);
+    margin: 0 auto;
+    background: var(--background);
+}
+.layer {
+    position: absolute;
+    inset: 0;
+    display: flex;
+    flex-direction: column;
+    background: var(--background);
+}
+/* `display: none` would make lists measure themselves as empty. */
+.layer[inert] {
+    visibility: hidden;
+}
+.fill {
+    position: relative;
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    min-height: 0;
+}
+.overlay {
+    position: absolute;
+    inset: 0;
+    z-index: 1;
+    display: flex;
+    pointer-events: none;
+}
+
+.bar-button {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    min-width: 48px;
+    min-height: 48px;
+    padding: 0 12px;
+    border: 0;
+    border-radius: 10px;
+    background: none;
+    color: var(--accent);
+    font:
+        0.9375rem Inter-SemiBold,
+        sans-serif;
+    cursor: pointer;
+}
+.bar-button:active {
+    opacity: 0.6;
+}
+.bar-button:disabled {
+    color: var(--muted);
+    opacity: 0.6;
+    cursor: default;
+}
+.bar-icon {
+    width: 24px;
+    height: 24px;
+    background: currentColor;
+    mask-size: contain;
+    forced-color-adjust: none;
+}
+
+.top-bar {
+    display: flex;
+    align-items: center;
+    min-height: 56px;
+    padding: env(safe-area-inset-top) 4px 0;
+}
+.top-bar h1 {
+    flex: 1;
+    margin: 0;
+    overflow: hidden;
+    font:
+        1.25rem/1.5 Inter-SemiBold,
+        sans-serif;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+}
+.top-bar h1:first-child {
+    margin-left: 12px;
+}
+
+.tab-bar {
+    padding-bottom: env(safe-area-inset-bottom);
+    border-top: 1px solid var(--divider);
+}
+.tab-bar [role='tablist'] {
+    display: flex;
+}
+.tab-bar .bar-button {
+    position: relative;
+    flex: 1;
+    flex-direction: column;
+    gap: 3px;
+    height: 56px;
+    padding: 0;
+    color: var(--muted);
+    font:
+        11px Inter-Medium,
+        sans-serif;
+}
+.tab-bar [aria-selected='true'] {
+    color: var(--accent);
+    font-family: Inter-SemiBold, sans-serif;
+}
+.tab-badge {
+    position: absolute;
+    top: 3px;
+    left: calc(50% + 4px);
+    min-width: 8px;
+    padding: 0 5px;
+    border-radius: 9px;
+    background: var(--red);
+    color: var(--onFill);
+    font:
+        11px/18px Inter-SemiBold,
+        sans-serif;
+}
