@@ -4,23 +4,30 @@ import {type Clue, type ClueKind, cluesIn} from './clues';
 /** Above zero speaks against food. */
 const WEIGHTS: Record<ClueKind, number> = {
     nonFood: 9,
-    nonFoodBrand: 7,
+    nonFoodBrand: 8,
     nonFoodThing: 2,
     nonFoodHint: 2,
-    sharedBrand: 1,
+    sharedBrand: 2,
     nonFoodVague: 0.4,
     foodVague: -0.5,
     foodThing: -1,
     food: -3,
 };
-const HEAD_WEIGHTS: Partial<Record<ClueKind, number>> = {nonFoodThing: 3.5, foodThing: -2.5};
+const HEAD_WEIGHTS = {nonFood: 3.5, food: -3.5, flavour: -2};
 /** Soaps and pet foods list many foods, so more of them say no more. */
 const MOST_FOR_FOOD = -4;
-const DOSE = /\d ?(?:mg|mcg|µg|iu)\b/i;
-const DOSE_WEIGHT = 4;
+/** Doses and watts. */
+const NON_FOOD_MEASURE = /\d ?(?:mg|mcg|µg|iu)\b|\dw\b(?!\/)/i;
+const MEASURE_WEIGHT = 5;
 
-function isThing({kind}: Clue): boolean {
-    return kind in HEAD_WEIGHTS;
+/** Shelf names often end in a scent or flavour, as in "vitamins, mixed berry", so those come last as head nouns. */
+function headWeight(clues: Clue[]): number {
+    const things = clues.filter(({kind}) => kind === 'foodThing' || kind === 'nonFoodThing');
+    const head = things.find(({item}) => item?.aisle !== 'produce' && item?.aisle !== 'spices');
+    if (head) {
+        return head.kind === 'foodThing' ? HEAD_WEIGHTS.food : HEAD_WEIGHTS.nonFood;
+    }
+    return things.length > 0 ? HEAD_WEIGHTS.flavour : 0;
 }
 
 function sum(weights: number[]): number {
@@ -31,10 +38,9 @@ function sum(weights: number[]): number {
 export function looksLikeFood(reference: ReferenceData, name: string): boolean {
     const clues = cluesIn(reference, name);
     const weights = clues.map(({kind}) => WEIGHTS[kind]);
-    const head = clues.find(isThing);
-    const against = sum(weights.filter(weight => weight > 0)) + (DOSE.test(name) ? DOSE_WEIGHT : 0);
+    const against = sum(weights.filter(weight => weight > 0)) + (NON_FOOD_MEASURE.test(name) ? MEASURE_WEIGHT : 0);
     const forFood = Math.max(MOST_FOR_FOOD, sum(weights.filter(weight => weight < 0)));
-    return against + forFood + ((head && HEAD_WEIGHTS[head.kind]) ?? 0) <= 0;
+    return against + forFood + headWeight(clues) <= 0;
 }
 
 /** The aisle of a name's head noun, on the side of the shop where the name belongs. */

@@ -34,7 +34,7 @@ export interface Clue {
 }
 
 const LONGEST_PHRASE = 4;
-const CLAUSE_BREAK = /[,;:()|]| [-–—] | (?:with|w\/|in|plus|from|by) | (?=for )/i;
+const CLAUSE_BREAK = /[,;:()|]| [-–—] | (?:w\/|in|plus|from|by) | (?=for |with )/i;
 const DRUG_NAME =
     /(?:azole|profen|fenac|cillin|mycin|tidine|tadine|rizine|dramine|caine|[ai]sone|thicone|statin|oxetine)$/;
 
@@ -44,12 +44,16 @@ const kindsByPhrase = lazy(() => {
     return kinds;
 });
 
-function clueOf(reference: ReferenceData, phrase: string, isAsWritten: boolean): Clue | undefined {
-    const item = spellingAsWritten(reference, phrase)?.item;
-    const listed = kindsByPhrase().get(phrase);
-    // Brands have no plural: "pond" is not Pond's.
-    const isInflectedBrand = !isAsWritten && (listed === 'nonFoodBrand' || listed === 'sharedBrand');
-    const kind = (isInflectedBrand ? undefined : listed) ?? (item && (item.isFood ? 'foodThing' : 'nonFoodThing'));
+/** `forms` is a phrase as written, then in the other number. The lists outrank the reference, being made for this. */
+function clueOf(reference: ReferenceData, forms: string[]): Clue | undefined {
+    const [written = ''] = forms;
+    const item = forms.map(form => spellingAsWritten(reference, form)?.item).find(Boolean);
+    // A phrase that is listed in the plural means only that: "green" is not greens, nor "pond" Pond's.
+    const listed = forms
+        .filter(form => form.length <= written.length)
+        .map(form => kindsByPhrase().get(form))
+        .find(Boolean);
+    const kind = listed ?? (item && (item.isFood ? 'foodThing' : 'nonFoodThing'));
     return kind && {kind, item};
 }
 
@@ -58,14 +62,22 @@ function longestPhraseEnding(reference: ReferenceData, words: string[]): {clue?:
     const endings = numberForms(last);
     for (let length = words.length; length > 0; length--) {
         const start = words.slice(-length, -1);
-        for (const ending of endings) {
-            const clue = clueOf(reference, [...start, ending].join(' '), ending === last);
-            if (clue) {
-                return {clue, length};
-            }
+        const clue = clueOf(
+            reference,
+            endings.map(ending => [...start, ending].join(' ')),
+        );
+        if (clue) {
+            return {clue, length};
         }
     }
     return {clue: DRUG_NAME.test(last) ? {kind: 'nonFood'} : undefined, length: 1};
+}
+
+/** "Almond Joy" is not made by Joy, and a "tray of eggs" is not a tray. */
+function isOutOfPlace({kind}: Clue, start: number, nextWord: string | undefined): boolean {
+    return kind === 'sharedBrand'
+        ? start > 0
+        : nextWord === 'of' && (kind === 'nonFoodThing' || kind === 'nonFoodVague');
 }
 
 /** Takes the longest phrases, so that the paper in "rice paper" is never seen by itself. */
@@ -74,7 +86,7 @@ function cluesOfClause(reference: ReferenceData, clause: string): Clue[] {
     const clues: Clue[] = [];
     for (let end = words.length; end > 0;) {
         const {clue, length} = longestPhraseEnding(reference, words.slice(Math.max(0, end - LONGEST_PHRASE), end));
-        if (clue) {
+        if (clue && !isOutOfPlace(clue, end - length, words[end])) {
             clues.push(clue);
         }
         end -= length;
