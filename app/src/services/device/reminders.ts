@@ -1,4 +1,4 @@
-import notifee, {AlarmType, AuthorizationStatus, EventType, TriggerType} from '@notifee/react-native';
+import notifee, {AlarmType, AndroidStyle, AuthorizationStatus, EventType, TriggerType} from '@notifee/react-native';
 import type {Event, NotificationSettings} from '@notifee/react-native';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
@@ -12,6 +12,11 @@ function toPermission({authorizationStatus}: NotificationSettings): ReminderPerm
         return 'undecided';
     }
     return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+/** On Android the library reads a notification's words as HTML. */
+function asPlainText(text: string): string {
+    return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
 /** A tap can start the app, so it waits here until a screen is ready for it. */
@@ -64,8 +69,19 @@ export function createReminders(): Reminders {
             if (at <= Date.now()) {
                 return;
             }
+            const text = asPlainText(body);
             await notifee.createTriggerNotification(
-                {id, title, body, android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}}},
+                {
+                    id,
+                    title: asPlainText(title),
+                    body: text,
+                    android: {
+                        channelId,
+                        smallIcon: 'ic_notification',
+                        pressAction: {id: 'default'},
+                        style: {type: AndroidStyle.BIGTEXT, text},
+                    },
+                },
                 // An inexact alarm needs no special permission, and still fires while the phone dozes.
                 {type: TriggerType.TIMESTAMP, timestamp: at, alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}},
             );
