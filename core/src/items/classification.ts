@@ -27,7 +27,7 @@ function headWeight(clues: Clue[]): number {
     if (head) {
         return head.kind === 'foodThing' ? HEAD_WEIGHTS.food : HEAD_WEIGHTS.nonFood;
     }
-    return things.length > 0 ? HEAD_WEIGHTS.flavour : 0;
+    return clues[0]?.kind === 'foodThing' ? HEAD_WEIGHTS.flavour : 0;
 }
 
 function sum(weights: number[]): number {

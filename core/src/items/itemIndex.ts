@@ -1,8 +1,8 @@
 import {AISLES, type ReferenceData} from '../reference';
 import {guessAisle, looksLikeFood} from './classification';
 import {createMatcher, type ItemChoice, type KnownItem, type Matcher} from './matcher';
-import {catalogItemIdOf, nameKeyOf, tidyName} from './names';
-import {plainerNames} from './preparation';
+import {catalogItemIdOf, nameKeyOf, tidyName, withCapital} from './names';
+import {plainerNames, startsWithGrade} from './preparation';
 import {findSpelling} from './spellings';
 import {createSuggester, type Suggester} from './suggestions';
 
@@ -20,13 +20,6 @@ export interface ItemIndex {
     suggest: Suggester;
 }
 
-/** Leaves "iPhone cable" alone, and letters such as ß whose capital would change the name's key. */
-function withCapital(name: string): string {
-    const capitalised = name.charAt(0).toUpperCase() + name.slice(1);
-    const [firstWord = ''] = name.split(' ', 1);
-    return firstWord === firstWord.toLowerCase() && nameKeyOf(capitalised) === nameKeyOf(name) ? capitalised : name;
-}
-
 /** Costs nothing until it is asked something, so it can be made anew whenever the catalog changes. */
 export function createItemIndex(reference: ReferenceData, catalog: readonly KnownItem[] = []): ItemIndex {
     const match = createMatcher(reference, catalog);
@@ -37,7 +30,16 @@ export function createItemIndex(reference: ReferenceData, catalog: readonly Know
     }
 
     function matchIngredient(text: string): ItemChoice | undefined {
-        return match(text) ?? plainerNames(text).map(match).find(Boolean);
+        let graded: ItemChoice | undefined;
+        for (const name of plainerNames(text)) {
+            const choice = match(name);
+            // The reference sells large eggs, but the home's eggs will do unless it keeps the two apart itself.
+            if (choice && (!startsWithGrade(name) || catalog.some(row => row.id === choice.id))) {
+                return choice;
+            }
+            graded ??= choice;
+        }
+        return graded;
     }
 
     return {

@@ -1,6 +1,6 @@
 import type {ReferenceData} from '../reference';
 import {lazy, oncePer} from './caching';
-import {catalogItemIdOf, nameKeyOf} from './names';
+import {catalogItemIdOf, nameKeyOf, withCapital} from './names';
 import {numberForms} from './plurals';
 import {spellingAsWritten, findSpelling, namesOf, type Spelling} from './spellings';
 
@@ -20,7 +20,7 @@ export type Matcher = (text: string) => ItemChoice | undefined;
 
 export const choiceOfSpelling = oncePer(({name, item}: Spelling): ItemChoice => ({
     id: catalogItemIdOf(name),
-    name,
+    name: withCapital(name),
     isFood: item.isFood,
 }));
 

@@ -14,3 +14,10 @@ export function nameKeyOf(name: string): string {
 export function catalogItemIdOf(name: string): string {
     return uuidV5(nameKeyOf(name), CATALOG_NAMESPACE);
 }
+
+/** Leaves "iPhone cable" alone, and letters such as ß whose capital would change the name's key. */
+export function withCapital(name: string): string {
+    const capitalised = name.charAt(0).toUpperCase() + name.slice(1);
+    const [firstWord = ''] = name.split(' ', 1);
+    return firstWord === firstWord.toLowerCase() && nameKeyOf(capitalised) === nameKeyOf(name) ? capitalised : name;
+}

@@ -9,11 +9,9 @@ export function numberForms(key: string): string[] {
     if (/[^s]s$/.test(key)) {
         forms.push(key.slice(0, -1));
     }
-    if (/[io]es$/.test(key)) {
-        forms.push(key.slice(0, -2));
-    }
-    if (/[io]$/.test(key)) {
-        forms.push(`${key}es`);
+    const stem = /^(.*[io])(?:e?s)?$/.exec(key)?.[1];
+    if (stem) {
+        forms.push(stem, `${stem}s`, `${stem}es`);
     }
     if (!key.endsWith('s')) {
         forms.push(`${key}s`);

@@ -5,6 +5,7 @@ const PREPARATION = new Set(preparationWords);
 const BRACKETS = /\([^()]*\)|\[[^[\]]*\]/g;
 const REMARK =
     / (?:to taste|to serve|to garnish|as needed|if needed|as required|at room temperature|cut in|cut into|for|plus)(?: .*)?$/i;
+const GRADE = /^(?:large|medium|small|jumbo|organic|free-range|boneless|skinless|grated) /i;
 const TAP_WATER = /^(?:(?:hot|tap|ice|iced|plain|filtered|simmering|just-boiled|or) )*water$/;
 
 function isPreparation(word: string | undefined): boolean {
@@ -35,6 +36,11 @@ export function plainerNames(text: string): string[] {
         names.push(words.join(' '));
     }
     return [...new Set(names)].filter(name => name !== '');
+}
+
+/** A word that leaves the food what it was, where "minced" or "crushed" can make another product of it. */
+export function startsWithGrade(name: string): boolean {
+    return GRADE.test(name);
 }
 
 export function isTapWater(name: string): boolean {

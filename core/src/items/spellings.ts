@@ -21,9 +21,13 @@ export function namesOf(item: ReferenceItem): string[] {
     return item.also ? [item.name, ...item.also] : [item.name];
 }
 
-export const spellingsOf = oncePer((reference: ReferenceData): Spelling[] =>
-    reference.items.flatMap(item => namesOf(item).map(name => ({name, key: name.toLowerCase(), item}))),
-);
+export const spellingsOf = oncePer((reference: ReferenceData): Spelling[] => {
+    const spellings: Spelling[] = [];
+    reference.items.forEach(item =>
+        namesOf(item).forEach(name => spellings.push({name, key: name.toLowerCase(), item})),
+    );
+    return spellings;
+});
 
 const spellingsByKey = oncePer((reference: ReferenceData) => {
     const byKey = new Map<string, Spelling>();

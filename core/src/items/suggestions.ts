@@ -1,9 +1,8 @@
-import Fuse from 'fuse.js';
-
-import type {ReferenceData} from '../reference';
+import type {ReferenceData, ReferenceItem} from '../reference';
 import {lazy, oncePer} from './caching';
 import type {ItemChoice, KnownItem, Matcher} from './matcher';
-import {spellingsOf} from './spellings';
+import {findSpelling, spellingsOf} from './spellings';
+import {withTypos} from './typos';
 import {fold, wordsOf} from './words';
 
 export type Suggester = (text: string, timesUsed: ReadonlyMap<string, number>, limit: number) => ItemChoice[];
@@ -12,29 +11,27 @@ interface Candidate {
     name: string;
     /** Folded, with a space in front, so that one `includes` finds the start of any word. */
     text: string;
-    /** Lower comes first. */
     standing: number;
-    rowId?: string;
+    row?: KnownItem;
+    item?: ReferenceItem;
 }
 
-const STANDING = {typed: 0, home: 1, common: 2, other: 3};
-const SHORTEST_TYPO = 3;
-const LONGEST_TYPO = 32;
-const FUZZY_POOL = 24;
+/** Lower comes first. Items that the home has used go below zero, by how often. */
+const STANDING = {typedInFull: 0, home: 1, common: 2, commonByOtherName: 3, other: 4};
+const LONGEST_NAME = 100;
 
 const candidateOfRow = oncePer((row: KnownItem): Candidate => ({
     name: row.name,
     text: ` ${fold(row.nameKey)}`,
     standing: STANDING.home,
-    rowId: row.id,
+    row,
 }));
 
 const candidatesOfReference = oncePer((reference: ReferenceData): Candidate[] =>
-    spellingsOf(reference).map(({name, item}) => ({
-        name,
-        text: ` ${fold(name)}`,
-        standing: item.common ? STANDING.common : STANDING.other,
-    })),
+    spellingsOf(reference).map(({name, key, item}) => {
+        const ifCommon = name === item.name ? STANDING.common : STANDING.commonByOtherName;
+        return {name, text: ` ${fold(key)}`, standing: item.common ? ifCommon : STANDING.other, item};
+    }),
 );
 
 function withWordPrefixes(candidates: Candidate[], words: string[]): Candidate[] {
@@ -44,19 +41,19 @@ function withWordPrefixes(candidates: Candidate[], words: string[]): Candidate[]
     }, candidates);
 }
 
-/** Fuse takes too long over every name, so it gets the few that share the most letter pairs with the query. */
-function withTypos(candidates: Candidate[], query: string): Candidate[] {
-    const initial = ` ${query.slice(0, 1)}`;
-    const rest = query.slice(1);
-    const pairs = Array.from({length: rest.length}, (_, at) => query.slice(at, at + 2));
-    const pool = candidates
-        .filter(({text}) => text.includes(initial) || text.includes(rest))
-        .map(candidate => ({candidate, shared: pairs.filter(pair => candidate.text.includes(pair)).length}))
-        .filter(({shared}) => shared * 3 >= pairs.length)
-        .sort((a, b) => b.shared - a.shared || a.candidate.text.length - b.candidate.text.length)
-        .slice(0, FUZZY_POOL)
+/** By standing, then names that begin with the query, then the shortest. */
+function ranked(candidates: Candidate[], query: string, timesUsed: ReadonlyMap<string, number>): Candidate[] {
+    const start = ` ${query}`;
+    const whole = [start, `${start}s`, `${start}es`];
+    return candidates
+        .map(candidate => {
+            const {row, text} = candidate;
+            const uses = (row && timesUsed.get(row.id)) ?? 0;
+            const standing = uses > 0 ? -uses : whole.includes(text) ? STANDING.typedInFull : candidate.standing;
+            return {candidate, rank: (standing * 2 + (text.startsWith(start) ? 0 : 1)) * LONGEST_NAME + text.length};
+        })
+        .sort((a, b) => a.rank - b.rank)
         .map(({candidate}) => candidate);
-    return new Fuse(pool, {keys: ['text'], threshold: 0.34, ignoreLocation: true}).search(query).map(({item}) => item);
 }
 
 export function createSuggester(reference: ReferenceData, catalog: readonly KnownItem[], match: Matcher): Suggester {
@@ -66,22 +63,28 @@ export function createSuggester(reference: ReferenceData, catalog: readonly Know
     return (text, timesUsed, limit) => {
         const words = wordsOf(text);
         const query = words.join(' ');
-        const uses = ({rowId}: Candidate): number => (rowId === undefined ? 0 : (timesUsed.get(rowId) ?? 0));
-        const found = withWordPrefixes(candidates(), words).sort(
-            (a, b) => uses(b) - uses(a) || a.standing - b.standing || a.text.length - b.text.length,
-        );
-        if (found.length < limit && query.length >= SHORTEST_TYPO && query.length <= LONGEST_TYPO) {
-            found.push(...withTypos(candidates(), query));
+        if (query.length > LONGEST_NAME || (query === '' && text.trim() !== '')) {
+            return [];
         }
-        const choices = new Map<string, ItemChoice>();
-        for (const {name} of found) {
-            if (choices.size >= limit) {
-                break;
+        // Keyed by the reference's item, so that two names for one thing make one suggestion.
+        const choices = new Map<ReferenceItem | string, ItemChoice>();
+
+        function offer(found: Candidate[]): void {
+            for (const {name, row, item} of found) {
+                if (choices.size >= limit) {
+                    return;
+                }
+                const choice = match(name);
+                if (choice && !hiddenIds().has(choice.id)) {
+                    const thing = item ?? (row && findSpelling(reference, row.nameKey)?.item) ?? choice.id;
+                    choices.set(thing, choices.get(thing) ?? choice);
+                }
             }
-            const choice = match(name);
-            if (choice && !hiddenIds().has(choice.id)) {
-                choices.set(choice.id, choice);
-            }
+        }
+
+        offer(ranked(withWordPrefixes(candidates(), words), query, timesUsed));
+        if (choices.size < limit) {
+            withTypos(candidates(), query).forEach(equallyClose => offer(ranked(equallyClose, query, timesUsed)));
         }
         return [...choices.values()];
     };

@@ -1,0 +1,163 @@
+import fc from 'fast-check';
+import {describe, expect, it} from 'vitest';
+
+import {catalogItemIdOf, createItemIndex, isTapWater} from '../../src/items';
+import {AISLES} from '../../src/reference';
+import {homeWith, row} from './homes';
+
+describe('matching', () => {
+    it.each(['Oat mylk', 'Soop'])('finds nothing for %s, and resolves it as typed', text => {
+        const items = homeWith('Milk', 'Soup');
+        expect(items.match(text)).toBeUndefined();
+        expect(items.resolve(text)).toEqual({id: catalogItemIdOf(text), name: text, isFood: true});
+    });
+
+    const pairs = [
+        ['Tomato', 'Tomatoes'],
+        ['tomatos', 'Tomatoes'],
+        ['Cookie', 'Cookies'],
+        ['Chilli', 'Chillies'],
+        ['Bay leaf', 'bay leaves'],
+        ['Battery', 'batteries'],
+        ['Äpfel', ' äpfel '],
+        ['Äpfel', 'A\u0308pfel'],
+        ['washing up liquid', 'Washing-up liquid'],
+    ];
+
+    it.each(pairs)('gives %s and %s one id on two phones that have not synced', (first, second) => {
+        expect(homeWith().resolve(first).id).toBe(homeWith().resolve(second).id);
+    });
+
+    it.each([...pairs.slice(0, -1), ['Zookie', 'zookies'], ['Blini', 'blinies'], ['Oddberry', 'oddberries']])(
+        "finds a home's own %s and %s by each other",
+        (first, second) => {
+            expect(homeWith(first).match(second)?.id).toBe(catalogItemIdOf(first));
+            expect(homeWith(second).match(first)?.id).toBe(catalogItemIdOf(second));
+        },
+    );
+
+    it('keeps the name that a home used first', () => {
+        expect(homeWith().resolve('aubergine').name).toMatch(/^Aubergine/);
+        expect(homeWith('Aubergine').resolve('eggplants').name).toBe('Aubergine');
+        expect(homeWith('Eggplants').resolve('aubergine').name).toBe('Eggplants');
+    });
+
+    it("follows the home's food override", () => {
+        expect(homeWith(row('Baking soda', {isFood: false})).resolve('baking soda').isFood).toBe(false);
+    });
+
+    it('keeps a plural apart where it is another thing', () => {
+        const items = createItemIndex(
+            {
+                items: [
+                    {name: 'Pepper', isFood: true, aisle: 'spices'},
+                    {name: 'Peppers', isFood: true, aisle: 'produce'},
+                ],
+            },
+            [row('Peppers')],
+        );
+        expect(items.match('pepper')?.name).toBe('Pepper');
+    });
+
+    it('does not ignore accents', () => {
+        expect(homeWith('Äpfel').match('apfel')).toBeUndefined();
+    });
+
+    it.each(['', '  ', 'constructor', '__proto__'])('finds nothing for "%s"', text => {
+        expect(homeWith('S').match(text)).toBeUndefined();
+    });
+
+    it.each([
+        ['  grandma   spice mix ', 'Grandma spice mix'],
+        ['iPhone cable', 'iPhone cable'],
+        ['ßeta', 'ßeta'],
+    ])('names a new item "%s" as %s', (text, name) => {
+        expect(homeWith().resolve(text).name).toBe(name);
+    });
+
+    it('resolves any text to an item whose id is that of its name, and finds it again', () => {
+        const texts = fc.string({unit: 'grapheme', minLength: 1, maxLength: 30}).filter(text => text.trim() !== '');
+        fc.assert(
+            fc.property(texts, text => {
+                const item = homeWith().resolve(text);
+                expect(item.id).toBe(catalogItemIdOf(item.name));
+                expect(homeWith(item.name).match(text)?.id).toBe(item.id);
+            }),
+            {seed: 1, numRuns: 300},
+        );
+    });
+});
+
+describe('ingredients', () => {
+    const items = homeWith('Parsley', 'Milk', 'Eggs', 'Beef', 'Minced beef', 'Chicken thighs', 'Salt', 'Onions');
+
+    it.each([
+        ['chopped fresh parsley', 'Parsley'],
+        ['Parsley, finely chopped', 'Parsley'],
+        ['parsley (optional)', 'Parsley'],
+        ['lightly beaten large egg', 'Eggs'],
+        ['fresh minced beef', 'Minced beef'],
+        ['boneless, skinless chicken thighs', 'Chicken thighs'],
+        ['onion peeled and diced', 'Onions'],
+        ['salt to taste', 'Salt'],
+        ['coconut milk', 'Coconut milk'],
+    ])('reads %s as %s', (text, name) => {
+        expect(items.matchIngredient(text)?.name).toBe(name);
+    });
+
+    it('keeps a grade that the home buys by name', () => {
+        expect(homeWith('Eggs', 'Large eggs').matchIngredient('large egg')?.name).toBe('Large eggs');
+    });
+
+    it('drops no word that is not about preparation', () => {
+        expect(items.matchIngredient('tiger milk')).toBeUndefined();
+    });
+
+    it('names a new item without its preparation', () => {
+        expect(items.resolveIngredient('finely chopped zorbles, for the top').name).toBe('Zorbles');
+        expect(items.resolveIngredient('chopped').name).toBe('Chopped');
+    });
+
+    it.each([
+        'Water',
+        'cold water',
+        'boiling water',
+        'hot tap water',
+        'water, for the pasta',
+        'warm or hot water',
+        'lukewarm water (40°C)',
+    ])('knows that %s comes from the tap', name => {
+        expect(isTapWater(name)).toBe(true);
+    });
+
+    it.each(['sparkling water', 'coconut water', 'rose water', 'bottled water', 'water chestnuts', 'ice'])(
+        'knows that %s is bought',
+        name => {
+            expect(isTapWater(name)).toBe(false);
+        },
+    );
+});
+
+describe('aisles and keeping times', () => {
+    const items = homeWith();
+
+    it.each([
+        ['banana', 'produce'],
+        ['Grandma’s plum jam', 'condiments'],
+        ['Coconut shampoo for curls', 'toiletries'],
+        ['Frozen zorbles', 'frozen'],
+        ['Tinned quince', 'canned'],
+    ])('puts %s in %s', (name, aisle) => {
+        expect(AISLES[items.aisleRank(name)]).toBe(aisle);
+    });
+
+    it('puts a name that gives no clue last', () => {
+        expect(items.aisleRank('Zorbles')).toBe(AISLES.length);
+    });
+
+    it('gives a keeping time only for the food itself', () => {
+        const figs = createItemIndex({items: [{name: 'Figs', isFood: true, aisle: 'produce', keeps: 2}]});
+        expect(figs.keepingDays('fig')).toBe(2);
+        expect(figs.keepingDays('Candied figs')).toBeUndefined();
+    });
+});
