@@ -20,6 +20,8 @@ export default defineConfig(({mode}) => {
         resolve: {
             extensions,
             alias: [
+                // RNEUI asks for the entry that would bring in the whole icon font.
+                {find: /^@react-native-vector-icons\/material-design-icons$/, replacement: '$&/static'},
                 {find: /^react-native$/, replacement: 'react-native-web'},
                 {find: /^react-native-navigation$/, replacement: here('navigation/index.ts')},
                 {find: /^(.*\/assets\/icons\/\w+)\.png$/, replacement: '$1@3x.png'},

@@ -62,7 +62,12 @@ export function Row(props: Props): ReactElement {
 }
 
 const useStyles = makeStyles(colors => ({
-    row: {flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.divider},
+    row: {
+        flexDirection: 'row',
+        borderBottomWidth: 1,
+        borderBottomColor: colors.divider,
+        backgroundColor: colors.background,
+    },
     content: {
         flex: 1,
         flexDirection: 'row',

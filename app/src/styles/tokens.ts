@@ -29,7 +29,7 @@ const light = {
     successTint: '#dcf2e0',
     toast: '#252b33',
     backdrop: 'rgba(0, 0, 0, 0.45)',
-    /** Dialogs and sheets. */
+    /** Dialogs. */
     raised: '#ffffff',
 };
 

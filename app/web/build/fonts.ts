@@ -46,7 +46,7 @@ export function subsetFonts(sourceFolder: string): Plugin {
                         noLayoutClosure: true,
                     });
                     const asset = this.emitFile({type: 'asset', name: `${basename(path, '.ttf')}.woff`, source});
-                    css = css.replace(path, `/${this.getFileName(asset)}`);
+                    css = css.replace(path, `__VITE_ASSET__${asset}__`);
                 }
                 return {code: css, map: null};
             },

@@ -9,7 +9,7 @@ const ANIMATED_CODE = /['"]worklet['"]|react-native-(reanimated|gesture-handler|
 const OUR_FILES = /app\/src\/.*\.tsx?$/;
 const THEIR_FILES =
     /node_modules\/react-native-(reanimated|gesture-handler|worklets|sortables|keyboard-controller)\/.*\.js$/;
-const OPTIONS = {omitNativeOnlyData: true, disableSourceMaps: true, substituteWebPlatformChecks: true};
+const OPTIONS = {omitNativeOnlyData: true, disableSourceMaps: true};
 const CACHE = fileURLToPath(new URL('../../../node_modules/.cache/worklets', import.meta.url));
 
 function compile(code: string, filename: string): string {

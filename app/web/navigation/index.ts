@@ -31,7 +31,8 @@ export const Navigation = {
 
     mergeOptions(id: string, options: Options): void {
         addOptions(id, options);
-        update({currentTab: options.bottomTabs?.currentTabIndex ?? getState().currentTab});
+        const currentTab = getState().stacks.findIndex(stack => stack.id === options.bottomTabs?.currentTabId);
+        update(currentTab < 0 ? {} : {currentTab});
     },
 
     async setRoot({root}: {root: Layout}): Promise<void> {

@@ -31,7 +31,7 @@ export async function showAlone(name: ScreenName): Promise<void> {
 }
 
 export function switchTab(tab: Tab): void {
-    Navigation.mergeOptions(TABS_ID, {bottomTabs: {currentTabIndex: TABS.indexOf(tab)}});
+    Navigation.mergeOptions(TABS_ID, {bottomTabs: {currentTabId: stackId(tab)}});
 }
 
 /** A count of zero takes the badge away. */
