@@ -15,6 +15,7 @@ describe('matching', () => {
     const pairs = [
         ['Tomato', 'Tomatoes'],
         ['tomatos', 'Tomatoes'],
+        ['mangos', 'mangoes'],
         ['Cookie', 'Cookies'],
         ['Chilli', 'Chillies'],
         ['Bay leaf', 'bay leaves'],

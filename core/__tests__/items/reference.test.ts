@@ -33,9 +33,9 @@ describe('the bundled reference', () => {
         expect(repeated(names.map(nameKeyOf))).toEqual([]);
     });
 
-    it('finds each name as itself', () => {
+    it('finds each item as itself', () => {
         const index = homeWith();
-        expect(names.filter(name => index.match(name)?.id !== catalogItemIdOf(name))).toEqual([]);
+        expect(items.filter(({name}) => index.match(name)?.id !== catalogItemIdOf(name))).toEqual([]);
     });
 
     it('finds an item by the id of any of its names', () => {

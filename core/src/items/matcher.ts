@@ -26,6 +26,15 @@ export const choiceOfSpelling = oncePer(({name, item}: Spelling): ItemChoice => 
 
 const everyKeyOf = oncePer((item: Spelling['item']) => namesOf(item).flatMap(name => numberForms(nameKeyOf(name))));
 
+/** Where the reference lists both mangoes and mangos, the first stands for both, so that they share an id. */
+function inFirstNumber(reference: ReferenceData, spelling: Spelling): Spelling {
+    const forms = numberForms(spelling.key);
+    const first = namesOf(spelling.item)
+        .map(nameKeyOf)
+        .find(key => forms.includes(key));
+    return spellingAsWritten(reference, first ?? spelling.key) ?? spelling;
+}
+
 export function createMatcher(reference: ReferenceData, catalog: readonly KnownItem[]): Matcher {
     const rowsByKey = lazy(() => {
         const rows = new Map<string, KnownItem>();
@@ -51,6 +60,8 @@ export function createMatcher(reference: ReferenceData, catalog: readonly KnownI
         const exactRow = rowsByKey().get(key);
         const spelling = exactRow ? undefined : findSpelling(reference, key);
         const row = exactRow ?? relatedRow(key, spelling);
-        return row ? {id: row.id, name: row.name, isFood: row.isFood} : spelling && choiceOfSpelling(spelling);
+        return row
+            ? {id: row.id, name: row.name, isFood: row.isFood}
+            : spelling && choiceOfSpelling(inFirstNumber(reference, spelling));
     };
 }
