@@ -8,6 +8,7 @@ const SHOWN_FRACTIONS = new Map(
 );
 const ONLY_A_NUMBER = new RegExp(`^${NUMBER}$`);
 
+export const TOO_SMALL = 'The smallest amount is 0.01.';
 export const TOO_LARGE = `An amount can be at most ${MAX_QUANTITY}.`;
 
 function formatQuantity(quantity: number, unit: string | null): string {
@@ -59,7 +60,7 @@ export function readAmount(text: string): {quantity: number | null} | {problem: 
             : {problem: `That could mean ${thousands} or ${quantity}. Type one of those.`};
     }
     if (quantity === 0 && value > 0) {
-        return {problem: 'The smallest amount is 0.01.'};
+        return {problem: TOO_SMALL};
     }
     return quantity > MAX_QUANTITY ? {problem: TOO_LARGE} : {quantity};
 }

@@ -16,9 +16,18 @@ export const FRACTIONS = new Map([
     ['⅚', 5 / 6],
 ]);
 
-const FRACTION = `(?:[${[...FRACTIONS.keys()].join('')}]|\\d{1,2} ?/ ?[1-9]\\d?(?!\\d))`;
-const MIXED = `\\d{1,3}(?: and | & |[ -])${FRACTION}|\\d{1,3}[${[...FRACTIONS.keys()].join('')}]`;
-const GROUPED = `[1-9]\\d{0,2}(?:(?:[ ']\\d{3}){1,4}(?:[.,]\\d{1,2})?|(?:,\\d{3}){1,4}\\.\\d{1,2}|(?:\\.\\d{3}){1,4},\\d{1,2}|(?:[.,]\\d{3}){2,4})(?!\\d)`;
+const SIGN = `[${[...FRACTIONS.keys()].join('')}]`;
+// Only the denominators that cooks use: 80/20 is a kind of beef.
+const FRACTION = `(?:${SIGN}|\\d{1,2} ?/ ?(?:1[026]|[2-8])(?!\\d))`;
+const MIXED = `\\d{1,5}(?: and | & |[ -])${FRACTION}|\\d{1,5}${SIGN}`;
+// A space groups digits only before a zero, since "2 400 g" is usually two of 400 g.
+const GROUPS = [
+    "(?: 0\\d\\d|'\\d{3}){1,4}(?:[.,]\\d{1,2})?",
+    '(?:,\\d{3}){1,4}\\.\\d{1,2}',
+    '(?:\\.\\d{3}){1,4},\\d{1,2}',
+    '(?:[.,]\\d{3}){2,4}',
+];
+const GROUPED = `[1-9]\\d{0,2}(?:${GROUPS.join('|')})(?!\\d)`;
 
 /** The source of a pattern for one number as people write it: 2, 1.5, 1,5, .5, 1 1/2, 1½, 1,000.50. */
 export const NUMBER = `(?:${MIXED}|${FRACTION}|${GROUPED}|\\d{1,20}(?:[.,]\\d{1,20})?|[.,]\\d{1,20})`;
@@ -44,6 +53,6 @@ export function plainDigits(text: string): string {
     return text
         .replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, digit => String(digit.charCodeAt(0) % 16))
         .replace(/[\u066b\uff0e]/g, '.')
-        .replace(/\uff0c/g, ',')
+        .replace(/[\u060c\uff0c]/g, ',')
         .replace(/[\u2044\u2215\uff0f]/g, '/');
 }

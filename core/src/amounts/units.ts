@@ -99,6 +99,7 @@ const COUNTED = [
     'sack',
     'scoop',
     'sheet',
+    'sleeve',
     'slice',
     'splash',
     'sprig',
@@ -110,8 +111,7 @@ const COUNTED = [
     'tube',
 ];
 
-const isWord = (unit: string): boolean =>
-    /^(cup|can|bag|bar|box|ear|jar|jug|pot|rib|tub|[a-z]{4,})$/.test(unit) && unit !== 'tbsp';
+const ABBREVIATIONS = /^([mk]?g|oz|lb|[mcd]?l|tb?sp|fl oz)$/;
 
 const UNIT_BY_SPELLING = new Map(
     [...[...MEASURES].map(([unit, {spellings}]) => `${unit},${spellings}`), ...COUNTED].flatMap(list => {
@@ -147,7 +147,7 @@ export function measureOf(unit: string | null): Measure | undefined {
 }
 
 export function pluralUnit(unit: string): string {
-    return knownUnit(unit) && isWord(unit) ? pluralize.plural(unit) : unit;
+    return knownUnit(unit) && !ABBREVIATIONS.test(unit) ? pluralize.plural(unit) : unit;
 }
 
 /** Undefined unless both units measure the same thing. Not rounded, so that small amounts still add up. */

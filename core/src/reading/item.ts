@@ -1,5 +1,5 @@
-import {TOO_LARGE} from '../amounts/fields';
-import {MAX_QUANTITY} from '../amounts/quantities';
+import {TOO_LARGE, TOO_SMALL} from '../amounts/fields';
+import {MAX_QUANTITY, roundQuantity} from '../amounts/quantities';
 import {MAX_UNIT_LENGTH} from '../amounts/units';
 
 const MAX_NAME_LENGTH = 60;
@@ -10,6 +10,11 @@ export interface ReadItem {
     quantity: number | null;
     unit: string | null;
     note: string | null;
+}
+
+/** An item part-way through being read. */
+export interface Draft extends Omit<ReadItem, 'note'> {
+    notes: string[];
 }
 
 export type IsKnownName = (name: string) => boolean;
@@ -27,6 +32,9 @@ export function problemWithItem({name, quantity, unit, note}: ReadItem): string 
     }
     if (unit !== null && unit.length > MAX_UNIT_LENGTH) {
         return `A unit can have at most ${MAX_UNIT_LENGTH} characters.`;
+    }
+    if (quantity && roundQuantity(quantity) === 0) {
+        return TOO_SMALL;
     }
     return quantity !== null && quantity > MAX_QUANTITY ? TOO_LARGE : undefined;
 }

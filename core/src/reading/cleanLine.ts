@@ -1,0 +1,31 @@
+import {plainDigits} from '../amounts/numbers';
+
+// The joiners U+200C and U+200D are part of Persian words and of emoji, so they go only beside plain characters.
+const INVISIBLE = /[^\t-\r -~\u0085\u00a0-\uffff]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+const STRAY_JOINER = /(^|[\s -~])[\u200c\u200d]+/g;
+
+const BULLET = '[-–—−*+>·•‣⁃∙\\u2190-\\u21ff\\u25a0-\\u27bf\\u2b00-\\u2bff\\uf0a7\\uf0b7]\\ufe0f?';
+const EMOJI = '[\\ud83c-\\ud83e][\\udc00-\\udfff]\\ufe0f?';
+const CHECK_BOX = '\\[\\s?[xX✓✔]?\\s?\\]|\\(\\s?\\)';
+const NUMBERING = '\\d{1,3}(?:\\)|\\.(?=[^\\d]))|[a-z]\\)\\s|o\\t';
+const MARKERS = new RegExp(`^(?:(?:${BULLET}|${CHECK_BOX}|${NUMBERING})\\s*|(?:${EMOJI})+\\s*(?=\\w)){1,6}`);
+
+export function withoutInvisibles(text: string): string {
+    return text.replace(INVISIBLE, '').replace(STRAY_JOINER, '$1').normalize('NFC').trim();
+}
+
+export function hasListMarker(line: string): boolean {
+    return MARKERS.test(line);
+}
+
+/** One line without its bullet, check box or numbering. A spreadsheet's cells become parts between commas. */
+export function cleanLine(text: string): string {
+    return plainDigits(withoutInvisibles(text))
+        .replace(MARKERS, '')
+        .split('\t')
+        .map(cell => cell.replace(/\s+/g, ' ').trim())
+        .filter(Boolean)
+        .join(', ')
+        .replace(/(^|[,;] ?)"([^"]*)"(?=$|[,;])/g, '$1$2')
+        .replace(/^([^*]*)\*\*/, '$1');
+}

@@ -1,0 +1,109 @@
+import {measureOf} from '../amounts/units';
+import {type Amount, takeAmount, takeMeasure} from './amount';
+import type {Draft, IsKnownName} from './item';
+import {anyOf} from './words';
+
+/** Past this, a bare number after a name is a type or a strength: flour 405, sunscreen 50. */
+const MAX_BARE_COUNT = 36;
+const MAX_AMOUNT_WORDS = 6;
+
+/** A number after one of these is part of the name: size 4, SPF 30, omega 3. */
+const LABELS_A_NUMBER = new RegExp(
+    `(?:^| )(?:${anyOf(`
+        size sz stage step no nr number type grade level spf factor omega formula mach series model version phase pampers
+        huggies iphone of in to and or for with under age ages x [a-w]
+    `)}\\.?|[#&+/-])$`,
+    'i',
+);
+const PACK_SIZE = / (\d{1,4}[ -]?(?:ct|count|pk)\.?|(?:[468]|\d\d)[ -]?pack|\d-pack|pack of \d{1,4})$/i;
+const PIECES_OF_A_PLANT = /^(.+) (clove|sprig|stalk)s?$/i;
+
+function wholeAmount(text: string): Amount | undefined {
+    const amount = takeAmount(text);
+    return amount?.rest.trim() === '' && amount.unit !== 'mg' && !/^0\d*$/.test(text) ? amount : undefined;
+}
+
+const withAmount = (draft: Draft, {quantity, unit, notes}: Amount): Draft => ({
+    ...draft,
+    quantity,
+    unit,
+    notes: [...notes, ...draft.notes],
+});
+
+/** "flour, 2 kg", "eggs (12)", "rice, 500 g, brown" */
+function fromNotes(draft: Draft): Draft | undefined {
+    for (const [index, note] of draft.notes.entries()) {
+        const parts = note.trim().split(/[,;] |;|,(?!\d)/);
+        for (const at of parts.keys()) {
+            for (const length of [2, 1]) {
+                const text = parts
+                    .slice(at, at + length)
+                    .join(' ')
+                    .trim();
+                const amount = PACK_SIZE.test(` ${text}`) ? undefined : wholeAmount(text);
+                if (amount && (length === 1 || amount.notes.length === 0)) {
+                    const left = parts.filter((_, other) => other < at || other >= at + length).join(', ');
+                    return withAmount(
+                        {...draft, notes: draft.notes.map((each, i) => (i === index ? left : each))},
+                        amount,
+                    );
+                }
+            }
+        }
+    }
+    return undefined;
+}
+
+/** The longest amount that the name ends in: "flour 2kg", "milk x 2", "eggs 12". */
+function splitEnd(name: string): {before: string; text: string; amount: Amount} | undefined {
+    const words = name.replace(/(\S)×/, '$1 ×').split(' ');
+    for (let at = Math.max(words.length - MAX_AMOUNT_WORDS, 1); at < words.length; at++) {
+        const before = words.slice(0, at).join(' ');
+        const text = words.slice(at).join(' ');
+        const amount = /^(?:an?|one) (?!dozen)/i.test(text) ? undefined : wholeAmount(text);
+        const isCertain = amount && (amount.isMarked || takeMeasure(text)?.rest === '');
+        if (amount && (isCertain || !LABELS_A_NUMBER.test(before))) {
+            return {before, text, amount};
+        }
+    }
+    return undefined;
+}
+
+/** The size of each one goes to the note: "2 milk 1 l", "Cola 2 l x3", "Dishwasher tablets 42 ct". */
+function withSizeAsNote(draft: Draft, isKnownName: IsKnownName): Draft {
+    const end = draft.quantity === null ? undefined : splitEnd(draft.name);
+    const size = PACK_SIZE.exec(draft.name)?.[1] ?? (end && measureOf(end.amount.unit) ? end.text : undefined);
+    return size && !isKnownName(draft.name)
+        ? {...draft, name: draft.name.slice(0, -size.length).trim(), notes: [size, ...draft.notes]}
+        : draft;
+}
+
+function fromName(draft: Draft, isKnownName: IsKnownName): Draft | undefined {
+    const end = isKnownName(draft.name) ? undefined : splitEnd(draft.name);
+    if (!end) {
+        return undefined;
+    }
+    const {before, text, amount} = end;
+    if (amount.unit === null && !amount.isMarked && amount.quantity > MAX_BARE_COUNT) {
+        return isKnownName(before) ? {...draft, name: before, notes: [text, ...draft.notes]} : undefined;
+    }
+    return withAmount({...draft, name: before}, amount);
+}
+
+/** "3 garlic cloves" is three cloves of garlic. */
+function withUnitFromName(draft: Draft, isKnownName: IsKnownName): Draft {
+    const [, name, unit] = (draft.quantity !== null && draft.unit === null && PIECES_OF_A_PLANT.exec(draft.name)) || [];
+    return name && unit && !/\bwhole$/i.test(name) && isKnownName(name.split(' ').at(-1) ?? name)
+        ? {...draft, name, unit: unit.toLowerCase()}
+        : draft;
+}
+
+/** Finds an amount written after the name, where none stood before it. */
+export function readTrailingAmount(draft: Draft, isKnownName: IsKnownName): Draft {
+    const sized = withSizeAsNote(draft, isKnownName);
+    if (draft.quantity !== null) {
+        return withUnitFromName(sized, isKnownName);
+    }
+    const found = fromName(sized, isKnownName) ?? fromNotes(sized);
+    return found ? withSizeAsNote(found, isKnownName) : sized;
+}
