@@ -26,6 +26,7 @@ const SPELLED: [RegExp, number][] = [
 ];
 
 const DIGITS = new RegExp(`^(${NUMBER})(?:(?: ?[-–—~] ?|-? to | or )(${NUMBER}))?`, 'i');
+const AND_A_HALF = /^ and a half\b/i;
 const TIMES = /^ ?(?:[×*]|x(?![a-z-])) ?/i;
 const DOZEN = /^ ?(?:dozen|doz|dz)\b\.?/i;
 const SIZE_WORDS = new RegExp(`^ ((?:(?:very|extra) )?${SIZE})(?= )`, 'i');
@@ -48,7 +49,7 @@ function takeUnit(text: string, quantity: number): {unit: string; rest: string} 
     const [taken = '', word = ''] = UNIT_WORD.exec(text) ?? [];
     const rest = text.slice(taken.length);
     const unit = (rest && SPOON_LETTERS.get(word)) || knownUnit(word);
-    const beginsName = quantity > 1 && ALSO_BEGINS_NAMES.test(word) && /^ (?!of )[a-z]/i.test(rest);
+    const beginsName = quantity > 1 && ALSO_BEGINS_NAMES.test(word) && /^ (?!of )[a-z&]/i.test(rest);
     return unit && !beginsName && !LETTER_OF_A_NAME.test(text) ? {unit, rest} : undefined;
 }
 
@@ -65,6 +66,9 @@ function takeNumber(text: string): {quantity: number; notes: string[]; rest: str
     const [digits, low, high] = DIGITS.exec(text) ?? [];
     if (digits && low) {
         const rest = text.slice(digits.length);
+        if (AND_A_HALF.test(rest)) {
+            return {quantity: numberValue(low) + 0.5, notes: [], rest: rest.replace(AND_A_HALF, '')};
+        }
         // The upper end of a range is the one that is enough.
         const quantity = Math.max(valueBefore(low, rest), valueBefore(high ?? low, rest));
         return {quantity, notes: high ? [digits] : [], rest};

@@ -10,6 +10,8 @@ const CHECK_BOX = '\\[\\s?[xX✓✔]?\\s?\\]|\\(\\s?\\)';
 const NUMBERING = '\\d{1,3}(?:\\)|\\.(?=[^\\d]))|[a-z]\\)\\s|o\\t';
 const MARKERS = new RegExp(`^(?:(?:${BULLET}|${CHECK_BOX}|${NUMBERING})\\s*|(?:${EMOJI})+\\s*(?=\\w)){1,6}`);
 
+const CLOSING_EMOJI = new RegExp(`(\\w) ?(?:${EMOJI}){1,4}$`);
+
 export function withoutInvisibles(text: string): string {
     return text.replace(INVISIBLE, '').replace(STRAY_JOINER, '$1').normalize('NFC').trim();
 }
@@ -22,6 +24,7 @@ export function hasListMarker(line: string): boolean {
 export function cleanLine(text: string): string {
     return plainDigits(withoutInvisibles(text))
         .replace(MARKERS, '')
+        .replace(CLOSING_EMOJI, '$1')
         .split('\t')
         .map(cell => cell.replace(/\s+/g, ' ').trim())
         .filter(Boolean)

@@ -1,7 +1,7 @@
 import {measureOf} from '../amounts/units';
 import {type Amount, takeAmount} from './amount';
 import type {Draft, IsKnownName} from './item';
-import {anyOf, endsInPlural, SIZE} from './words';
+import {anyOf, endsInPlural, isCapacity, SIZE} from './words';
 
 const ROUGHLY = /^(?:about|approx(?:imately|\.)?|around|roughly|at least|up to|scant|generous|heaping|ca\.|~) ?/i;
 const PART = '(?:juice|zest|rind|peel|seeds|leaves)';
@@ -11,14 +11,14 @@ const A_LITTLE = new RegExp(
     'i',
 );
 const PACK_SIZE =
-    /^(\d{1,4}[ -]?(?:ct|count)|(?:[468]|\d\d)[ -]?(?:pack|pk)|\d-pack|(?:four|six|twelve)[ -]pack|\d[\d./]*[ -]?(?:inch|in|cm|") (?:piece|knob|length))\b\.? (?:of )?/i;
+    /^(\d{1,4}[ -]?(?:ct|count)|(?:[468]|\d\d)[ -]?(?:pack|pk)|\d-packs?|(?:four|six|twelve)[ -]pack|\d[\d./]*[ -]?(?:inch|in|cm|") (?:piece|knob|length))\b\.? (?:of )?/i;
 
 /** After a number, these make it a description: 2 percent milk, 3 ply, 60 watt, 2 in 1, 7 Up. */
 const NEVER_COUNTED = new RegExp(
     `^(?: ?[%°"”'’#+&]|[ -]?${anyOf(`
         percent proof ply inch inches in ft foot feet cm mm m mg mcg iu v volts? w watts? amp hours? hr minutes? min days?
-        weeks? months? years? way layer alarm calorie and up musketeers islands? seas gb spf
-    `)}(?![a-z\u00c0-\u024f'’])(?!-[a-z]))`,
+        weeks? months? years? way layer alarm calorie and up musketeers islands? seas lives o['’]clock gb spf
+    `)}(?![a-z\u00c0-\u024f'’&])(?!-[a-z]))`,
     'i',
 );
 /** These describe one thing (5 spice powder, 4 cheese pizza) and count several (4 cheese rolls). */
@@ -33,7 +33,7 @@ function isPartOfName(text: string, amount: Amount, isKnownName: IsKnownName): b
         return unit === null && amount.notes.length === 0 && /^\d+ ?x ?\d/i.test(text) && !/^\d+ ?x \d/i.test(text);
     }
     if (unit !== null) {
-        return unit === 'mg';
+        return unit === 'mg' || isCapacity(unit, rest);
     }
     const name = withoutFiller(rest);
     if (/^0\d*(?: |$)/.test(text) && text !== '0') {
@@ -78,7 +78,7 @@ function takeLeading(text: string, isKnownName: IsKnownName): Draft | undefined 
 export function readLeadingAmount(line: string, isKnownName: IsKnownName): Draft {
     const [vague, vagueNote] = A_LITTLE.exec(line) ?? PACK_SIZE.exec(line) ?? [];
     if (vague && vagueNote) {
-        return {name: line.slice(vague.length), quantity: null, unit: null, notes: [vagueNote]};
+        return {name: line.slice(vague.length), quantity: null, unit: null, notes: [vagueNote.replace(/ of$/i, '')]};
     }
     const [lead = '', part] = PART_OF.exec(line) ?? ROUGHLY.exec(line) ?? [];
     const afterLead = line.slice(lead.length).replace(/^\((\d+)\) /, '$1 ');

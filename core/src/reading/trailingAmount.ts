@@ -1,11 +1,12 @@
 import {measureOf} from '../amounts/units';
 import {type Amount, takeAmount, takeMeasure} from './amount';
 import type {Draft, IsKnownName} from './item';
-import {anyOf} from './words';
+import {anyOf, isCapacity} from './words';
 
 /** Past this, a bare number after a name is a type or a strength: flour 405, sunscreen 50. */
 const MAX_BARE_COUNT = 36;
 const MAX_AMOUNT_WORDS = 6;
+const PRICE = /^\d+[.,]\d\d$/;
 
 /** A number after one of these is part of the name: size 4, SPF 30, omega 3. */
 const LABELS_A_NUMBER = new RegExp(
@@ -84,10 +85,21 @@ function fromName(draft: Draft, isKnownName: IsKnownName): Draft | undefined {
         return undefined;
     }
     const {before, text, amount} = end;
-    if (amount.unit === null && !amount.isMarked && amount.quantity > MAX_BARE_COUNT) {
+    const isNoCount = amount.quantity > MAX_BARE_COUNT || PRICE.test(text);
+    if (isCapacity(amount.unit, before) || (amount.unit === null && !amount.isMarked && isNoCount)) {
         return isKnownName(before) ? {...draft, name: before, notes: [text, ...draft.notes]} : undefined;
     }
     return withAmount({...draft, name: before}, amount);
+}
+
+/** "milk 2 l organic": only after a known name, since shelf names are full of sizes. */
+function fromMiddle(draft: Draft, isKnownName: IsKnownName): Draft | undefined {
+    const [, name, after] = /^(\D+?) (x? ?\d.*)$/i.exec(draft.name) ?? [];
+    const amount = name && after && isKnownName(name) ? takeAmount(after) : undefined;
+    const isCertain = amount && (amount.isMarked || (amount.unit !== null && amount.unit !== 'mg'));
+    return name && isCertain && /^ [a-z]/.test(amount.rest) && !isKnownName(draft.name)
+        ? withAmount({...draft, name, notes: [amount.rest, ...draft.notes]}, amount)
+        : undefined;
 }
 
 /** "3 garlic cloves" is three cloves of garlic. */
@@ -104,6 +116,6 @@ export function readTrailingAmount(draft: Draft, isKnownName: IsKnownName): Draf
     if (draft.quantity !== null) {
         return withUnitFromName(sized, isKnownName);
     }
-    const found = fromName(sized, isKnownName) ?? fromNotes(sized);
+    const found = fromName(sized, isKnownName) ?? fromMiddle(sized, isKnownName) ?? fromNotes(sized);
     return found ? withSizeAsNote(found, isKnownName) : sized;
 }

@@ -1,4 +1,5 @@
 import pluralize from 'pluralize';
+import {measureOf} from '../amounts/units';
 
 /** The source of a pattern for any of the words. */
 export const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})`;
@@ -31,6 +32,11 @@ const DESCRIBING_WORD = new RegExp(`^(?:${PREPARED}|${MANNER}|${SIZE}|${QUALITY}
 /** True of "large, ripe" and "peeled and chopped": words that still wait for their noun. */
 export function onlyDescribes(text: string): boolean {
     return text.split(/[ ,]+/).every(word => word === '' || DESCRIBING_WORD.test(word));
+}
+
+/** "13 gallon trash bags" says what each one holds, not how much to buy. */
+export function isCapacity(unit: string | null, name: string): boolean {
+    return measureOf(unit)?.kind === 'volume' && / (?:bags|liners|filters|containers|cups|bin|bucket)$/i.test(name);
 }
 
 export function endsInPlural(text: string): boolean {

@@ -1,0 +1,176 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {COMMON_UNITS, formatAmount} from '../src/amounts';
+import {createItemIndex} from '../src/items';
+import {problemWithItem, readItem, readItemLines, writeItem} from '../src/reading';
+import {BUNDLED_REFERENCE} from '../src/reference';
+
+const index = createItemIndex(BUNDLED_REFERENCE);
+const isKnown = name => Boolean(index.match(name));
+const read = text => readItem(text, isKnown);
+const summary = ({name, quantity, unit, note}) => [name, quantity, unit, note].join('|').replace(/\|+$/, '');
+
+describe('one line, as name|quantity|unit|note', () => {
+    test.each([
+        ['2 kg flour', 'flour|2|kg'],
+        ['rice 3kg', 'rice|3|kg'],
+        ['milk x2', 'milk|2'],
+        ['1,5 l milk', 'milk|1.5|l'],
+        ['1,250 g oats', 'oats|1250|g'],
+        ['1,250 kg beef', 'beef|1.25|kg'],
+        ['1 lb 4 oz beef', 'beef|1.25|lb'],
+        ['2 and a half cups oats', 'oats|2.5|cup'],
+        ['half a dozen limes', 'limes|6'],
+        ['bag of rice', 'rice|1|bag'],
+        ['3-4 pears', 'pears|4||3-4'],
+        ['2 (14 oz) cans corn, drained', 'corn|2|can|14 oz, drained'],
+        ['2 x 400g tins tomatoes', 'tomatoes|2|can|400g'],
+        ['Cola 2l x3', 'Cola|3||2l'],
+        ['3 garlic cloves', 'garlic|3|clove'],
+        ['2 strip steaks', 'strip steaks|2'],
+        ['6 rolls', 'rolls|6'],
+        ['2 C batteries', 'C batteries|2'],
+        ['2 Head & Shoulders', 'Head & Shoulders|2'],
+        ['2 m&ms', 'm&ms|2'],
+        ['1 gallon 2% milk', '2% milk|1|gallon'],
+        ['bread (gluten free)', 'bread|||gluten free'],
+        ['2 leeks, thinly sliced', 'leeks|2||thinly sliced'],
+        ['2 lb boneless, skinless thighs', 'boneless, skinless thighs|2|lb'],
+        ['salt to taste', 'salt|||to taste'],
+        ['Juice of 3 limes', 'limes|3||Juice'],
+        ['milk 2 l organic', 'milk|2|l|organic'],
+        ['milk 3.99', 'milk|||3.99'],
+        ['Laundry Pods 42 ct', 'Laundry Pods|||42 ct'],
+        ['1) 2 kg flour', 'flour|2|kg'],
+        ['☐ eggs 🥚', 'eggs'],
+        ['2', '|2'],
+        ['2 kg ', '|2|kg'],
+        ['2 kg flo', 'flo|2|kg'],
+        ['milk (org', 'milk|||org'],
+    ])('%j', (text, expected) => {
+        expect(summary(read(text))).toBe(expected);
+    });
+
+    test.each([
+        '7up',
+        '2% milk',
+        '00 flour',
+        '9V battery',
+        '3 Musketeers',
+        'V8 juice',
+        'Size 4 diapers',
+        'Diapers size 4',
+        'SPF 50 sunscreen',
+        '80/20 ground beef',
+        '2 in 1 shampoo',
+        '12 grain bread',
+        '2019 Merlot',
+        '13 gallon trash bags',
+        'Ibuprofen 200mg',
+        'Dr. Pepper',
+        'Seven Seas oil',
+        'half fat milk',
+        'chicken or beef stock',
+        'Shampoo for Dry Hair',
+    ])('%j stays a name, known or not', name => {
+        expect(summary(read(name))).toBe(name);
+        expect(summary(readItem(name, () => false))).toBe(name);
+    });
+
+    test('a third of a cup is stored as 0.33 and shown as a third', () => {
+        const {quantity, unit} = read('1/3 cup milk');
+        expect([quantity, formatAmount(quantity, unit)]).toEqual([0.33, '⅓ cup']);
+    });
+
+    test.each([
+        ['2 kg', /name/],
+        ['z'.repeat(61), /has 61/],
+        [`milk (${'z'.repeat(121)})`, /has 121/],
+        ['100000 g rice', /at most/],
+        ['0.001 kg saffron', /smallest/],
+    ])('%j gets a message', (text, message) => {
+        expect(problemWithItem(read(text))).toMatch(message);
+    });
+});
+
+test.each([
+    ['\ufeff- milk\r\n\r\n•\u00a02\u00a0kg flour\r[x] eg\u200bgs\u2028---', ['milk', 'flour|2|kg', 'eggs']],
+    ['Shopping list\nDairy:\nmilk\n## Fruit\npears\nMeat\n- ham', ['milk', 'pears', 'ham']],
+    ['Bread\nFruit\nFish', ['Bread', 'Fruit', 'Fish']],
+    ['Item\tQty\tUnit\nflour\t2\tkg\n3\tcans\tcorn\neggs\t6\t\tlarge', ['flour|2|kg', 'corn|3|can', 'eggs|6||large']],
+    ['1,5 l milk, eggs and bread', ['milk|1.5|l', 'eggs', 'bread']],
+    ['Dairy: milk, butter', ['milk', 'butter']],
+    ['flour, 2 kg\nonions, peeled, chopped', ['flour|2|kg', 'onions|||peeled, chopped']],
+])('the pasted list %j', (text, expected) => {
+    expect(readItemLines(text, isKnown).map(summary)).toEqual(expected);
+});
+
+describe('any text', () => {
+    const SEEDED = {seed: 1, numRuns: 1000};
+    const PIECES = [
+        '2',
+        '1/2',
+        '1,5',
+        '½',
+        '00',
+        'kg',
+        'cans',
+        'x',
+        'a',
+        'of',
+        'milk',
+        'chopped',
+        ',',
+        '(',
+        ')',
+        '-',
+        ':',
+        '%',
+        '.',
+        '"',
+    ];
+    const words = fc.array(fc.constantFrom(...PIECES), {minLength: 1, maxLength: 6}).map(parts => parts.join(' '));
+
+    test('reads without an error or an impossible quantity', () => {
+        const texts = fc.oneof(
+            words,
+            words.map(text => text.replaceAll(' ', '')),
+            fc.string({unit: 'binary'}),
+        );
+        fc.assert(
+            fc.property(texts, text =>
+                [read(text), ...readItemLines(text, isKnown)].every(
+                    ({quantity}) => quantity === null || (quantity >= 0 && quantity < Infinity),
+                ),
+            ),
+            SEEDED,
+        );
+    });
+
+    // A pattern that went back over its text would not finish these.
+    test.each([' ', '1', '(', '- ', '1 g ', '\u200d', '"', '\t'])(
+        'a very long run of %j is read in one pass',
+        piece => {
+            expect(readItemLines(`z${piece.repeat(200_000)}z`, isKnown)).toHaveLength(1);
+        },
+    );
+
+    test('a written item reads back the same', () => {
+        const items = fc.record({
+            name: words,
+            quantity: fc.option(fc.integer({min: 0, max: 300_000}).map(hundredths => hundredths / 100)),
+            unit: fc.option(fc.constantFrom(...COMMON_UNITS, 'fl oz', 'bund')),
+            note: fc.option(words),
+        });
+        fc.assert(
+            fc.property(items, item => {
+                expect(read(writeItem(item))).toEqual(item);
+            }),
+            SEEDED,
+        );
+    });
+});
+
+test('an ordinary item is written plainly', () => {
+    expect(writeItem({name: 'Corn', quantity: 3, unit: 'can', note: 'no salt'})).toBe('3 cans Corn (no salt)');
+});
