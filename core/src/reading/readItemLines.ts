@@ -4,12 +4,14 @@ import type {IsKnownName, ReadItem} from './item';
 import {readItem} from './readItem';
 import {onlyDescribes} from './words';
 
+/** Room for about 500 items on one line. */
+const MAX_COMMA_LIST_LENGTH = 5000;
 const LINE_ENDING = /[\n\v\f\r\u0085\u2028\u2029]/;
 const ONLY_PUNCTUATION = /^[\s!-/:-@[-`{-~\u2010-\u2027\u2500-\u25ff]*$/;
 
 /** The parts between commas and semicolons, leaving "1,5" and brackets whole. */
 function splitAtCommas(line: string): string[] {
-    const parts = line.match(/(?:\([^()]{0,200}\)|\d,\d|[^,;、]){1,1000}/g) ?? [];
+    const parts = line.match(/(?:\([^()]{0,200}\)|\d,\d|[^,;、])+/g) ?? [];
     return parts.map(part => part.trim().replace(/^(?:and|&) /i, '')).filter(Boolean);
 }
 
@@ -24,7 +26,8 @@ function splitLastPair(parts: string[], isKnownName: IsKnownName): string[] {
 /** Several items when most parts are known ("milk, eggs, bread"), and one otherwise ("onions, thinly sliced"). */
 function readLine(line: string, isKnownName: IsKnownName): ReadItem[] {
     const text = cleanLine(line);
-    const parts = line.includes('\t') || text.startsWith('“') ? [] : splitAtCommas(text);
+    const parts =
+        text.length > MAX_COMMA_LIST_LENGTH || line.includes('\t') || text.startsWith('“') ? [] : splitAtCommas(text);
     if (parts.length > 1 && !isKnownName(text)) {
         const items = splitLastPair(parts, isKnownName).map(part => readItem(part, isKnownName));
         const unknown = items.filter(({name}) => !isKnownName(name));
