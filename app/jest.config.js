@@ -1,7 +1,9 @@
 const shared = {
     preset: '@react-native/jest-preset',
     // These packages ship only ES modules or untranspiled source.
-    transformIgnorePatterns: ['node_modules/(?!.*(react-native|@rneui|@shopify|uuid|immer|react-redux|@reduxjs|parse-ingredient|numeric-quantity))'],
+    transformIgnorePatterns: [
+        'node_modules/(?!.*(react-native|@rneui|@shopify|uuid|immer|react-redux|@reduxjs|parse-ingredient|numeric-quantity))',
+    ],
 };
 
 module.exports = {

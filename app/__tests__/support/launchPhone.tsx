@@ -11,6 +11,7 @@ const SHARED = [
     'react-test-renderer',
     'remx',
     'react-native-gesture-handler',
+    'react-native-gesture-handler/ReanimatedSwipeable',
     'react-native-reanimated',
     'react-native-worklets',
     'react-native-sortables',

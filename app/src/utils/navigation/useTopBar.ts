@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {Navigation} from 'react-native-navigation';
 import {useScreenScope} from './context';
 import {barIcons} from './icons';
@@ -38,7 +38,7 @@ export function useTopBar({title, buttons = []}: TopBar): void {
     });
     // Handlers are left out of the comparison, so the native bar is redrawn only when it would look different.
     const look = JSON.stringify([title, buttons]);
-    useLayoutEffect(() => draw(), [look]);
+    useEffect(() => draw(), [look]);
 
     const press = useEffectEvent((id: string) => buttons.find(button => buttonId(button.title) === id)?.onPress());
     useEffect(() => {
