@@ -27,12 +27,12 @@ export function loadMockNavigation() {
     const {Modals} = require(`${MOCK}/Components/Modals`);
     const {Overlays} = require(`${MOCK}/Components/Overlays`);
 
-    // The mock remembers a switch of tab as an option, and would switch again at every later change of options.
+    // The mock would keep a switch of tab, or one screen's hiding of the tab bar, and apply it for ever after.
     const tabs = require(`${MOCK}/Layouts/BottomTabsNode`).default.prototype;
     const {mergeOptions} = tabs;
     tabs.mergeOptions = function (options) {
         mergeOptions.call(this, options);
-        delete this.data.options?.bottomTabs?.currentTabId;
+        delete this.data.options?.bottomTabs;
     };
 
     return connect(() => (

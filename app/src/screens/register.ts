@@ -35,9 +35,7 @@ const areas: Area[] = [account, grocery, kitchen, recipes, planner, settings];
 
 export function registerScreens(services: Services): void {
     for (const [name, load] of Object.entries(screens)) {
-        Navigation.registerComponent(name, () =>
-            withProviders(load() as ComponentType, services, name.startsWith('Overlay/')),
-        );
+        Navigation.registerComponent(name, () => withProviders(name, load() as ComponentType, services));
     }
 }
 

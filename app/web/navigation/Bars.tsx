@@ -42,7 +42,7 @@ export function TopBar({pageId, hasBack}: {pageId: string; hasBack: boolean}): R
 function selectTab(stack: Stack, index: number): void {
     if (index !== getState().currentTab) {
         update({currentTab: index});
-    } else if (stack.pages.every(page => optionsOf(page.id).popGesture !== false)) {
+    } else {
         updatePages(stack.pages[0]!.id, pages => pages.slice(0, 1));
     }
 }

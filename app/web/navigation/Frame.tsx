@@ -49,7 +49,8 @@ function StackView({stack, isShown = true}: {stack: Stack; isShown?: boolean}): 
 
 export function Frame(): ReactElement {
     const {tabsId, stacks, currentTab, modals, overlays} = useSyncExternalStore(subscribe, getState);
-    const title = optionsOf(frontPage()?.id ?? '').topBar?.title?.text;
+    const {topBar, bottomTabs} = optionsOf(frontPage()?.id ?? '');
+    const title = topBar?.title?.text;
     useEffect(() => {
         document.title = title ? `${title} · Shared Kitchen` : 'Shared Kitchen';
     }, [title]);
@@ -62,7 +63,7 @@ export function Frame(): ReactElement {
                         <StackView key={stack.id} stack={stack} isShown={index === currentTab} />
                     ))}
                 </div>
-                {tabsId && <TabBar />}
+                {tabsId && (modals.length > 0 || bottomTabs?.visible !== false) && <TabBar />}
             </div>
             {modals.map(modal => (
                 <StackView key={modal.id} stack={modal} />

@@ -21,7 +21,7 @@ export const Navigation = {
     setDefaultOptions: setDefaults,
 
     constantsSync(): {bottomTabsHeight: number} {
-        return {bottomTabsHeight: document.querySelector('.tab-bar [role=tablist]')?.clientHeight ?? 0};
+        return {bottomTabsHeight: document.querySelector('.tab-bar')?.clientHeight ?? 0};
     },
 
     registerComponent(name: string, load: () => ComponentType<{componentId: string}>): void {

@@ -2,7 +2,7 @@ import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Navigation} from 'react-native-navigation';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {Text, Touchable} from '../../components';
 import {fonts, makeStyles, sizes} from '../../styles';
 import type {ToastAction} from '../../utils/navigation/overlays';
@@ -19,7 +19,7 @@ const ACTION_MS = 3000;
 
 /** How far the tab bar, the home bar or the keyboard reaches up the screen. */
 function useCoveredHeight(): number {
-    const {bottom} = useSafeAreaInsets();
+    const bottom = initialWindowMetrics?.insets.bottom ?? 0;
     const keyboard = useKeyboardState(state => (state.isVisible ? state.height : 0));
     // Only iOS counts the home bar as part of the tab bar.
     const tabs = Navigation.constantsSync().bottomTabsHeight + (Platform.OS === 'ios' ? 0 : bottom);

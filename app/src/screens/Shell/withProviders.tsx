@@ -1,4 +1,4 @@
-import {useEffect, useMemo, type ComponentType, type ReactElement} from 'react';
+import {useEffect, useMemo, type ComponentType, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -10,32 +10,44 @@ import {watchWaysOut} from '../../utils/navigation/leaving';
 
 interface Props {
     componentId: string;
-    isModal?: boolean;
+    modalId?: string;
+}
+
+/** The providers that are views. */
+function Frame({name, children}: PropsWithChildren<{name: string}>): ReactElement {
+    // Android gives an overlay every touch within its outermost view, so a toast can have no view round it.
+    if (name === 'Overlay/Toast') {
+        return <>{children}</>;
+    }
+    return (
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            {name.startsWith('Overlay/') ? (
+                children
+            ) : (
+                <GestureHandlerRootView style={styles.fill}>
+                    <KeyboardProvider>{children}</KeyboardProvider>
+                </GestureHandlerRootView>
+            )}
+        </SafeAreaProvider>
+    );
 }
 
 /** Each native screen is a React root of its own, so each needs every provider. */
-export function withProviders(Content: ComponentType, services: Services, isOverlay: boolean): ComponentType<Props> {
-    return function ProvidedScreen({componentId, isModal = false, ...props}: Props): ReactElement {
+export function withProviders(name: string, Content: ComponentType, services: Services): ComponentType<Props> {
+    return function ProvidedScreen({componentId, modalId, ...props}: Props): ReactElement {
         const scope = useMemo(
-            () => ({...services, componentId, isModal, edits: {areUnsaved: false}}),
-            [componentId, isModal],
+            () => ({...services, componentId, modalId, flags: {hasUnsavedEdits: false, isOpening: false}}),
+            [componentId, modalId],
         );
         useEffect(() => watchWaysOut(scope), [scope]);
 
-        const content = <Content {...props} />;
         return (
             <Provider store={services.store}>
                 <ScreenContext value={scope}>
                     <SystemTheme>
-                        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={isOverlay && styles.passThrough}>
-                            {isOverlay ? (
-                                content
-                            ) : (
-                                <GestureHandlerRootView style={styles.fill}>
-                                    <KeyboardProvider>{content}</KeyboardProvider>
-                                </GestureHandlerRootView>
-                            )}
-                        </SafeAreaProvider>
+                        <Frame name={name}>
+                            <Content {...props} />
+                        </Frame>
                     </SystemTheme>
                 </ScreenContext>
             </Provider>
@@ -43,4 +55,4 @@ export function withProviders(Content: ComponentType, services: Services, isOver
     };
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}, passThrough: {pointerEvents: 'box-none'}});
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -16,9 +16,10 @@ export interface Services {
 
 export interface ScreenScope extends Services {
     componentId: string;
-    isModal: boolean;
-    /** Set by `useLeaveGuard`, read when someone tries to leave. */
-    edits: {areUnsaved: boolean};
+    /** Set when this screen was opened as a modal. */
+    modalId?: string;
+    /** Changed in place, since nothing is drawn from them. */
+    flags: {hasUnsavedEdits: boolean; isOpening: boolean};
 }
 
 export const ScreenContext = createContext<ScreenScope | undefined>(undefined);

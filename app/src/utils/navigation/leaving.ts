@@ -8,16 +8,16 @@ import {confirm} from './overlays';
 export const CLOSE_BUTTON = 'close';
 const WAYS_OUT = [CLOSE_BUTTON, 'RNN.back', 'RNN.hardwareBackButton'];
 
-export function closeScreen({componentId, isModal}: ScreenScope): void {
+export function closeScreen({componentId, modalId}: ScreenScope): void {
     Keyboard.dismiss();
-    const closing = isModal ? Navigation.dismissModal(componentId) : Navigation.pop(componentId);
+    const closing = modalId ? Navigation.dismissModal(componentId) : Navigation.pop(componentId);
     // A second tap, or a row deleted under its editor, closes a screen that is already going.
     closing.catch(() => undefined);
 }
 
 async function leave(scope: ScreenScope): Promise<void> {
     const mayLeave =
-        !scope.edits.areUnsaved ||
+        !scope.flags.hasUnsavedEdits ||
         (await confirm({
             title: 'Discard your changes?',
             message: 'They have not been saved.',
@@ -38,8 +38,8 @@ export function watchWaysOut(scope: ScreenScope): () => void {
                 void leave(scope);
             }
         }),
-        Navigation.events().registerModalAttemptedToDismissListener(() => {
-            if (scope.isModal && scope.visibility.has(scope.componentId)) {
+        Navigation.events().registerModalAttemptedToDismissListener(({componentId}) => {
+            if (componentId === scope.modalId && scope.visibility.has(scope.componentId)) {
                 void leave(scope);
             }
         }),
@@ -49,9 +49,9 @@ export function watchWaysOut(scope: ScreenScope): () => void {
 
 /** Asks before the user leaves with unsaved edits. `close()` never asks. */
 export function useLeaveGuard(isDirty: boolean): void {
-    const {componentId, edits} = useScreenScope();
+    const {componentId, flags} = useScreenScope();
     useEffect(() => {
-        edits.areUnsaved = isDirty;
+        flags.hasUnsavedEdits = isDirty;
         Navigation.mergeOptions(componentId, leavingOptions(!isDirty));
-    }, [componentId, edits, isDirty]);
+    }, [componentId, flags, isDirty]);
 }

@@ -1,7 +1,8 @@
 import {useMemo, useSyncExternalStore} from 'react';
+import {Keyboard} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import type {ScreenName, ScreenProps} from '../../screens/register';
-import {useScreenScope} from './context';
+import {useScreenScope, type ScreenScope} from './context';
 import {barIcons} from './icons';
 import {CLOSE_BUTTON, closeScreen} from './leaving';
 import {barButtonStyle} from './options';
@@ -18,17 +19,35 @@ interface Navigator {
     close: () => void;
 }
 
+function showModal({componentId}: ScreenScope, name: ScreenName, props?: object): Promise<unknown> {
+    const modalId = `${componentId}/${Date.now()}`;
+    const close = {
+        ...barButtonStyle,
+        id: CLOSE_BUTTON,
+        icon: barIcons.close,
+        text: 'Close',
+        accessibilityLabel: 'Close',
+    };
+    const component = {name, passProps: {...props, modalId}, options: {topBar: {leftButtons: [close]}}};
+    return Navigation.showModal({stack: {id: modalId, children: [{component}]}});
+}
+
+/** A second tap while a screen is sliding in must not open it twice. */
+function openOnce({flags}: ScreenScope, open: () => Promise<unknown>): void {
+    if (!flags.isOpening) {
+        flags.isOpening = true;
+        Keyboard.dismiss();
+        void open().finally(() => (flags.isOpening = false));
+    }
+}
+
 export function useNavigation(): Navigator {
     const scope = useScreenScope();
     return useMemo(
         () => ({
-            push: (name, ...[passProps]) => void Navigation.push(scope.componentId, {component: {name, passProps}}),
-            openModal: (name, ...[props]) => {
-                const label = {text: 'Close', accessibilityLabel: 'Close'};
-                const leftButtons = [{...barButtonStyle, ...label, id: CLOSE_BUTTON, icon: barIcons.close}];
-                const component = {name, passProps: {...props, isModal: true}, options: {topBar: {leftButtons}}};
-                void Navigation.showModal({stack: {children: [{component}]}});
-            },
+            push: (name, ...[passProps]) =>
+                openOnce(scope, () => Navigation.push(scope.componentId, {component: {name, passProps}})),
+            openModal: (name, ...[props]) => openOnce(scope, () => showModal(scope, name, props)),
             close: () => closeScreen(scope),
         }),
         [scope],
