@@ -33,15 +33,15 @@ body {
     -webkit-font-smoothing: antialiased;
     -webkit-tap-highlight-color: transparent;
 }
-:focus-visible {
+:where(:focus-visible) {
     outline: 2px solid var(--accent);
     outline-offset: -2px;
 }
 :is(button, [role]):focus-visible {
     box-shadow: inset 0 0 0 4px var(--background);
 }
-/* Text boxes draw their own ring, and a screen takes the focus only to be read out. */
-:is(input, textarea, [tabindex='-1']):focus-visible {
+/* A screen takes the focus only to be read out. */
+[tabindex='-1']:focus-visible {
     outline: none;
     box-shadow: none;
 }

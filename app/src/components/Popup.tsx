@@ -22,7 +22,7 @@ export function Popup({title, onClose, style, children}: PopupProps & {style: Vi
             statusBarTranslucent
             navigationBarTranslucent
             onBackdropPress={onClose}
-            pressableProps={{accessible: false, tabIndex: -1}}
+            pressableProps={{role: 'button', 'aria-label': 'Dismiss', accessible: false, tabIndex: -1}}
             backdropStyle={styles.backdrop}
             overlayStyle={[styles.popup, style]}>
             {children}

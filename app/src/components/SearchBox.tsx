@@ -55,6 +55,7 @@ const useStyles = makeStyles(colors => ({
     input: {
         flex: 1,
         minWidth: 0,
+        outlineWidth: 0,
         minHeight: sizes.target,
         paddingLeft: 44,
         paddingRight: sizes.gap,
