@@ -1,0 +1,30 @@
+import {DateTime} from 'luxon';
+
+/** A calendar day as YYYY-MM-DD. Days compare as strings and belong to no time zone. */
+export type Day = string;
+
+const DAY_MS = 86_400_000;
+
+export function localDay(now: number): Day {
+    return DateTime.fromMillis(now).toFormat('yyyy-MM-dd', {locale: 'en', numberingSystem: 'latn'});
+}
+
+export function addDays(day: Day, count: number): Day {
+    return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+    return Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+}
+
+export function addDaysToTime(timestamp: string, count: number): string {
+    return new Date(Date.parse(timestamp) + count * DAY_MS).toISOString();
+}
+
+/** Time zones run from UTC-12 to UTC+14, so at any moment "today" lies between these two days. */
+export function todayAnywhere(timestamp: string): {earliest: Day; latest: Day} {
+    return {
+        earliest: addDaysToTime(timestamp, -12 / 24).slice(0, 10),
+        latest: addDaysToTime(timestamp, 14 / 24).slice(0, 10),
+    };
+}

@@ -1,0 +1,5 @@
+export * from './cooking';
+export * from './fields';
+export * from './food';
+export * from './people';
+export * from './tables';

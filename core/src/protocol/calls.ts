@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import {emailField, homeSchema, idField, type Row, type Table, timeField} from '../entities';
+
+export const MAX_BATCH_CHANGES = 500;
+export const MAX_BODY_BYTES = 4 * 1024 * 1024;
+export const POLL_WAIT_SECONDS = 5;
+
+// Codes are read aloud and pasted from messages, so spaces and hyphens do not count.
+const typedCode = z
+    .string()
+    .max(100)
+    .overwrite(code => code.replace(/[\s-]/g, '').toUpperCase());
+
+/** A change as it arrives. Its table, op and payload are checked alone, so that a bad one never blocks the rest. */
+const sentChange = z.object({
+    id: idField,
+    table: z.string().max(40),
+    op: z.string().max(40),
+    payload: z.record(z.string(), z.unknown()),
+    createdAt: timeField.optional(),
+});
+
+export const REQUESTS = {
+    requestCode: z.object({email: emailField}),
+    verifyCode: z.object({email: emailField, code: typedCode}),
+    signOut: z.object({others: z.boolean().optional()}),
+    createHome: homeSchema.pick({name: true}),
+    joinHome: z.object({code: typedCode}),
+    transferHome: z.object({userId: idField}),
+    deleteAccount: z.object({successorId: idField.optional()}),
+    changes: z.object({
+        homeId: idField.nullable().default(null),
+        changes: z.array(sentChange).max(MAX_BATCH_CHANGES, `Send at most ${MAX_BATCH_CHANGES} changes at once`),
+        /** A sync cursor. With it, the answer carries the rows changed since. */
+        since: z.string().max(1000).optional(),
+    }),
+};
+
+export type SentChange = z.infer<typeof sentChange>;
+export type ChangesRequest = z.infer<typeof REQUESTS.changes>;
+
+export interface ChangeResult {
+    id: string;
+    status: 'applied' | 'conflict' | 'refused';
+    row?: Row;
+    reason?: string;
+    code?: string;
+}
+
+export interface SyncPage {
+    cursor: string;
+    reset: boolean;
+    more: boolean;
+    rows: {[T in Table]?: Row<T>[]};
+    removed: {[T in Table]?: string[]};
+}
+
+export interface ChangesAnswer {
+    results: ChangeResult[];
+    sync?: SyncPage;
+}
+
+export interface ErrorAnswer {
+    error: {code: string; message: string};
+}

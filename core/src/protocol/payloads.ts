@@ -1,0 +1,103 @@
+import {z} from 'zod';
+import {
+    catalogItemSchema,
+    dayField,
+    groceryItemSchema,
+    homeSchema,
+    idField,
+    ingredientSchema,
+    kitchenEntrySchema,
+    plannedMealSchema,
+    quantityField,
+    recipeSchema,
+    userSchema,
+    versionFields,
+} from '../entities';
+
+const MAX_INGREDIENTS = 150;
+
+const id = {id: idField};
+/** The row that an edit was made on, as its author saw it. */
+const basis = {...id, version: versionFields.version, history: versionFields.history.optional()};
+
+const lineFields = groceryItemSchema.pick({quantity: true, unit: true, note: true}).partial();
+const entryFields = kitchenEntrySchema
+    .pick({boughtAt: true, expiresAt: true, amount: true, unit: true, tracked: true, remind: true, status: true, checkedOn: true})
+    .partial();
+const ingredient = ingredientSchema.omit({position: true}).partial({quantity: true, unit: true, note: true});
+const recipeFields = recipeSchema
+    .pick({name: true, visibility: true, servings: true, steps: true, notes: true})
+    .extend({
+        ingredients: z.array(ingredient).max(MAX_INGREDIENTS, `Use at most ${MAX_INGREDIENTS} ingredients`),
+        isPlaceholder: z.literal(false, 'A placeholder is made by planning a meal'),
+    })
+    .partial();
+const mealRemoval = {removeMeals: z.boolean().optional(), today: dayField.optional()};
+const mealFields = plannedMealSchema
+    .pick({date: true, slot: true, position: true, recipeId: true})
+    .extend({
+        today: dayField,
+        placeholder: z.strictObject({...id, name: recipeSchema.shape.name}, 'A placeholder has an id and a name only'),
+    })
+    .partial();
+
+/** Every change that exists. Fields that are not listed here, such as an owner, are ignored. */
+export const PAYLOAD_SCHEMAS = {
+    users: {update: userSchema.pick({displayName: true}).extend(basis)},
+    homes: {update: homeSchema.pick({name: true}).extend(basis)},
+    catalogItems: {
+        insert: catalogItemSchema.pick({id: true, name: true, isFood: true, defaultUnit: true}).partial({isFood: true, defaultUnit: true}),
+        update: catalogItemSchema.pick({isFood: true, hidden: true, defaultUnit: true}).partial().extend(basis),
+    },
+    groceryItems: {
+        insert: lineFields.extend({
+            ...id,
+            catalogItemId: idField,
+            /** Adds nothing when the item is already on the list. */
+            unlessListed: z.boolean().optional(),
+            /** The deleted line that this brings back. */
+            restores: idField.optional(),
+        }),
+        update: lineFields.extend({
+            ...basis,
+            status: groceryItemSchema.shape.status.optional(),
+            boughtOn: dayField.optional(),
+            catalogItemId: idField.optional(),
+            /** On an untick: the tick to undo. */
+            tickId: idField.optional(),
+        }),
+        delete: z.object({
+            ...basis,
+            /** Undoes the add with this id: only this much comes off the line. */
+            takeBack: quantityField.optional(),
+        }),
+    },
+    kitchenEntries: {
+        insert: entryFields.extend({...id, catalogItemId: idField, boughtAt: dayField}),
+        update: entryFields.extend(basis),
+        delete: z.object(basis),
+    },
+    recipes: {
+        insert: recipeFields.extend({...id, name: recipeSchema.shape.name}),
+        update: recipeFields.extend({...basis, ...mealRemoval}),
+        delete: z.object({...basis, ...mealRemoval}),
+    },
+    plannedMeals: {
+        insert: mealFields.required({date: true, slot: true, today: true}).extend(id),
+        update: mealFields.extend(basis),
+        delete: z.object(basis),
+    },
+};
+
+type Schemas = typeof PAYLOAD_SCHEMAS;
+
+export type EditableTable = keyof Schemas;
+export type Operation<T extends EditableTable> = keyof Schemas[T];
+export type Payload<T extends EditableTable, O extends Operation<T>> = z.infer<Schemas[T][O]>;
+
+/** What a user wants done. It becomes a PendingChange when it joins the queue. */
+export type Edit = {
+    [T in EditableTable]: {[O in Operation<T>]: {table: T; op: O; payload: Payload<T, O>}}[Operation<T>];
+}[EditableTable];
+
+export type PendingChange = Edit & {id: string; createdAt: string};

@@ -1,0 +1,3 @@
+export * from './access';
+export * from './Draft';
+export * from './tables';

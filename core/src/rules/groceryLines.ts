@@ -1,0 +1,144 @@
+import {MAX_QUANTITY, roundQuantity} from '../amounts';
+import {type FormerLine, type GroceryItem, NOTE_LENGTH} from '../entities';
+import type {Payload} from '../protocol';
+import type {RowReader} from '../rows';
+import {homeItem} from './catalog';
+import {type ChangeContext, homeOf, mustExist, Refusal, type Verdict} from './context';
+import {FIRST_VERSION, isCurrent, revise} from './versions';
+
+const NOTE_SEPARATOR = '; ';
+
+export function openLinesOf(rows: RowReader, catalogItemId: string): GroceryItem[] {
+    return rows.where('groceryItems', 'catalogItemId', catalogItemId).filter(line => line.status === 'open');
+}
+
+/** The line with this id or, if it was folded, the line that holds it now. */
+export function lineHolding(rows: RowReader, id: string): GroceryItem | undefined {
+    const line = rows.get('groceryItems', id);
+    const foldedInto = !line && rows.get('formerLines', id)?.foldedInto;
+    return foldedInto ? lineHolding(rows, foldedInto) : line;
+}
+
+function joinNotes(kept: string | null, added: string | null): string | null {
+    if (!kept || !added) {
+        return kept ?? added;
+    }
+    if (kept.toLowerCase().split(NOTE_SEPARATOR).includes(added.toLowerCase())) {
+        return kept;
+    }
+    // Cutting may split an emoji, whose first half must go too.
+    return (kept + NOTE_SEPARATOR + added).slice(0, NOTE_LENGTH).replace(/[\ud800-\udbff;\s]+$/u, '');
+}
+
+function retire({draft, now}: ChangeContext, line: GroceryItem, fold?: Partial<FormerLine>): void {
+    const {id, homeId, addedBy} = line;
+    draft.remove('groceryItems', id);
+    const unfolded = {foldedInto: null, quantity: null, noteBefore: null, noteAfter: null, wasBlank: false};
+    draft.put('formerLines', {id, homeId, addedBy, endedAt: now, ...unfolded, ...fold});
+}
+
+/** Puts a line on the list, folding it into an open line of the same item and unit if there is one. */
+export function placeLine(context: ChangeContext, line: GroceryItem): void {
+    const {draft, changeId} = context;
+    const twin = openLinesOf(draft, line.catalogItemId).find(({id, unit}) => id !== line.id && unit === line.unit);
+    if (!twin) {
+        draft.put('groceryItems', line);
+        return;
+    }
+    const added = line.quantity ?? 1;
+    const quantity = roundQuantity((twin.quantity ?? 1) + added);
+    if (quantity > MAX_QUANTITY) {
+        throw new Refusal('invalid', `quantity: The line would hold more than ${MAX_QUANTITY}`);
+    }
+    const note = joinNotes(twin.note, line.note);
+    draft.put('groceryItems', revise(twin, {quantity, note}, changeId));
+    retire(context, line, {
+        foldedInto: twin.id,
+        quantity: added,
+        noteBefore: twin.note,
+        noteAfter: note,
+        wasBlank: twin.quantity === null,
+    });
+}
+
+export function addLine(context: ChangeContext, payload: Payload<'groceryItems', 'insert'>): Verdict {
+    const {draft, userId, now} = context;
+    const {id, catalogItemId, quantity = null, unit = null, note = null, unlessListed, restores} = payload;
+    homeItem(context, catalogItemId);
+    const isKnown = draft.get('groceryItems', id) ?? draft.get('formerLines', id);
+    if (isKnown || (unlessListed && openLinesOf(draft, catalogItemId).length > 0)) {
+        return;
+    }
+    // A line whose deletion lost a conflict is still there, and must not be counted again.
+    if (restores && lineHolding(draft, restores) && draft.get('formerLines', restores)?.quantity !== 0) {
+        return;
+    }
+    placeLine(context, {
+        id,
+        homeId: homeOf(context),
+        catalogItemId,
+        quantity,
+        unit,
+        note,
+        status: 'open',
+        addedBy: (restores && draft.get('formerLines', restores)?.addedBy) || userId,
+        createdAt: now,
+        boughtAt: null,
+        boughtOn: null,
+        tickId: null,
+        ...FIRST_VERSION,
+    });
+}
+
+export function editLine(context: ChangeContext, payload: Payload<'groceryItems', 'update'>): Verdict {
+    const {id, quantity, unit, note} = payload;
+    const line = mustExist(lineHolding(context.draft, id));
+    if (line.id !== id || !isCurrent(payload, line)) {
+        return {standing: line};
+    }
+    const edited = revise(line, {quantity, unit, note}, context.changeId);
+    if (line.status === 'open') {
+        placeLine(context, edited);
+    } else {
+        context.draft.put('groceryItems', edited);
+    }
+}
+
+/** Takes one add off the line that holds it, and leaves what others put there. */
+function takeBackAdd(context: ChangeContext, payload: Payload<'groceryItems', 'delete'>, line: GroceryItem): Verdict {
+    const {draft, changeId} = context;
+    const fold = line.id === payload.id ? undefined : draft.get('formerLines', payload.id);
+    const added = fold?.quantity ?? payload.takeBack ?? 1;
+    const left = roundQuantity((line.quantity ?? 1) - added);
+    if (line.status === 'bought' || (fold && added === 0)) {
+        return;
+    }
+    if (fold) {
+        draft.put('formerLines', {...fold, quantity: 0});
+    }
+    if (left > 0) {
+        const quantity = fold?.wasBlank && left === 1 ? null : left;
+        const note = fold?.noteAfter === line.note ? fold.noteBefore : line.note;
+        draft.put('groceryItems', revise(line, {quantity, note}, changeId));
+    } else if (isCurrent(payload, line)) {
+        retire(context, line);
+    } else {
+        return {standing: line};
+    }
+}
+
+export function deleteLine(context: ChangeContext, payload: Payload<'groceryItems', 'delete'>): Verdict {
+    const line = lineHolding(context.draft, payload.id);
+    if (!line) {
+        return;
+    }
+    const wasFolded = line.id !== payload.id;
+    // Someone who deletes a line that they have only just added means their own add, wherever it went.
+    if (payload.takeBack !== undefined || (wasFolded && payload.version === FIRST_VERSION.version)) {
+        return takeBackAdd(context, payload, line);
+    }
+    if (wasFolded || !isCurrent(payload, line)) {
+        return {standing: line};
+    }
+    retire(context, line);
+}

@@ -1,0 +1,62 @@
+import {v5 as uuidV5} from 'uuid';
+import type {GroceryItem} from '../entities';
+import type {Payload} from '../protocol';
+import {homeItem} from './catalog';
+import {type ChangeContext, mustExist, type Verdict} from './context';
+import {lineHolding, placeLine} from './groceryLines';
+import {stockEntry} from './kitchen';
+import {isCurrent, revise} from './versions';
+
+const PURCHASE_NAMESPACE = '8f0d1c52-6b1e-4f0a-9c57-2e7b4a93d6c1';
+
+type LineUpdate = Payload<'groceryItems', 'update'>;
+type Goods = Pick<GroceryItem, 'catalogItemId' | 'quantity' | 'unit'>;
+
+/** What the shopper saw. A field that the tick leaves out is blank, unless the tick names no goods at all. */
+function tickedGoods(tick: LineUpdate, line: GroceryItem | undefined): Goods {
+    const seen = !tick.catalogItemId || (line?.id === tick.id && isCurrent(tick, line)) ? mustExist(line) : undefined;
+    const {quantity = seen?.quantity ?? null, unit = seen?.unit ?? null} = tick;
+    return {catalogItemId: tick.catalogItemId ?? mustExist(line).catalogItemId, quantity, unit};
+}
+
+/** Two shoppers who ticked the same version of a line arrive at one id, and so at one entry. */
+function entryIdOf({id, version, history = 0}: LineUpdate, {quantity, unit}: Goods): string {
+    return uuidV5([id, version, history, quantity, unit].join(':'), PURCHASE_NAMESPACE);
+}
+
+export function tickLine(context: ChangeContext, tick: LineUpdate): Verdict {
+    const {draft, changeId, now} = context;
+    const line = lineHolding(draft, tick.id);
+    const isOwnLine = line?.id === tick.id;
+    if (isOwnLine && line.status === 'bought') {
+        return;
+    }
+    const goods = tickedGoods(tick, line);
+    const {catalogItemId, quantity, unit} = goods;
+    const boughtOn = tick.boughtOn ?? now.slice(0, 10);
+    if (homeItem(context, catalogItemId).isFood) {
+        const entry = {id: entryIdOf(tick, goods), catalogItemId, boughtAt: boughtOn, amount: quantity, unit};
+        stockEntry(context, entry, changeId);
+    }
+    if (!isOwnLine || line.catalogItemId !== catalogItemId || line.quantity !== quantity || line.unit !== unit) {
+        return {standing: line};
+    }
+    draft.put('groceryItems', revise(line, {status: 'bought', boughtAt: now, boughtOn, tickId: changeId}, changeId));
+}
+
+export function untickLine(context: ChangeContext, untick: LineUpdate): Verdict {
+    const {draft, changeId} = context;
+    const line = draft.get('groceryItems', untick.id);
+    if (!untick.tickId && line?.status === 'bought' && !isCurrent(untick, line)) {
+        return {standing: line};
+    }
+    const tickId = untick.tickId ?? line?.tickId;
+    if (!tickId) {
+        return;
+    }
+    // Also when the tick lost a conflict: it stocked the food all the same.
+    draft.where('kitchenEntries', 'tickId', tickId).forEach(entry => draft.remove('kitchenEntries', entry.id));
+    if (line?.tickId === tickId) {
+        placeLine(context, revise(line, {status: 'open', boughtAt: null, boughtOn: null, tickId: null}, changeId));
+    }
+}
