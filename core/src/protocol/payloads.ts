@@ -22,7 +22,16 @@ const basis = {...id, version: versionFields.version, history: versionFields.his
 
 const lineFields = groceryItemSchema.pick({quantity: true, unit: true, note: true}).partial();
 const entryFields = kitchenEntrySchema
-    .pick({boughtAt: true, expiresAt: true, amount: true, unit: true, tracked: true, remind: true, status: true, checkedOn: true})
+    .pick({
+        boughtAt: true,
+        expiresAt: true,
+        amount: true,
+        unit: true,
+        tracked: true,
+        remind: true,
+        status: true,
+        checkedOn: true,
+    })
     .partial();
 const ingredient = ingredientSchema.omit({position: true}).partial({quantity: true, unit: true, note: true});
 const recipeFields = recipeSchema
@@ -46,7 +55,9 @@ export const PAYLOAD_SCHEMAS = {
     users: {update: userSchema.pick({displayName: true}).extend(basis)},
     homes: {update: homeSchema.pick({name: true}).extend(basis)},
     catalogItems: {
-        insert: catalogItemSchema.pick({id: true, name: true, isFood: true, defaultUnit: true}).partial({isFood: true, defaultUnit: true}),
+        insert: catalogItemSchema
+            .pick({id: true, name: true, isFood: true, defaultUnit: true})
+            .partial({isFood: true, defaultUnit: true}),
         update: catalogItemSchema.pick({isFood: true, hidden: true, defaultUnit: true}).partial().extend(basis),
     },
     groceryItems: {

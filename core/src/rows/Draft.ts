@@ -46,7 +46,9 @@ export class Draft implements RowReader {
 
     get writes(): Write[] {
         return [...this.written]
-            .flatMap(([table, rows]) => [...rows].map(([id, after]) => ({table, id, before: this.base.get(table, id), after})))
+            .flatMap(([table, rows]) =>
+                [...rows].map(([id, after]) => ({table, id, before: this.base.get(table, id), after})),
+            )
             .filter(({before, after}) => before !== after) as Write[];
     }
 

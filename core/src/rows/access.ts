@@ -41,6 +41,9 @@ export function feedsOfWrite(
 ): string[] {
     const {table, before, after} = write;
     return [
-        ...new Set([...(before ? feedsOf(table, before, rowsBefore) : []), ...(after ? feedsOf(table, after, rowsAfter) : [])]),
+        ...new Set([
+            ...(before ? feedsOf(table, before, rowsBefore) : []),
+            ...(after ? feedsOf(table, after, rowsAfter) : []),
+        ]),
     ];
 }

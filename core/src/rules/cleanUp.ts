@@ -6,7 +6,9 @@ import {KEEP_DAYS, removeMeal} from './meals';
 export function cleanUpHome(draft: Draft, homeId: string, now: string): void {
     const cutoff = addDaysToTime(now, -KEEP_DAYS);
     const old = {
-        groceryItems: draft.where('groceryItems', 'homeId', homeId).filter(({boughtAt}) => boughtAt && boughtAt < cutoff),
+        groceryItems: draft
+            .where('groceryItems', 'homeId', homeId)
+            .filter(({boughtAt}) => boughtAt && boughtAt < cutoff),
         formerLines: draft.where('formerLines', 'homeId', homeId).filter(({endedAt}) => endedAt < cutoff),
         kitchenEntries: draft
             .where('kitchenEntries', 'homeId', homeId)

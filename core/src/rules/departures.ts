@@ -1,7 +1,15 @@
 import {v5 as uuidV5} from 'uuid';
 import type {Home} from '../entities';
 import {type Actor, Refusal} from './context';
-import {announceUser, checkIsMember, currentHome, ownedHome, removeHomeRows, removeInvites, transferHome} from './homes';
+import {
+    announceUser,
+    checkIsMember,
+    currentHome,
+    ownedHome,
+    removeHomeRows,
+    removeInvites,
+    transferHome,
+} from './homes';
 import {newPlaceholder} from './meals';
 import {PRIVATE} from './recipes';
 import {revise} from './versions';

@@ -1,5 +1,13 @@
 import {addDaysToTime} from '../dates';
-import {DISPLAY_NAME_LENGTH, type Home, HOME_TABLES, type Invite, INVITE_ALPHABET, INVITE_LENGTH, type User} from '../entities';
+import {
+    DISPLAY_NAME_LENGTH,
+    type Home,
+    HOME_TABLES,
+    type Invite,
+    INVITE_ALPHABET,
+    INVITE_LENGTH,
+    type User,
+} from '../entities';
 import type {Payload} from '../protocol';
 import type {Draft, RowReader} from '../rows';
 import {type Actor, type ChangeContext, homeOf, mustExist, Refusal, type Verdict} from './context';
@@ -12,7 +20,13 @@ const MAX_MEMBERS = 100;
 
 export function newUser(id: string, email: string, now: string): User {
     const mailbox = email.slice(0, email.indexOf('@')).slice(0, DISPLAY_NAME_LENGTH);
-    return {id, email, displayName: mailbox.charAt(0).toUpperCase() + mailbox.slice(1), createdAt: now, ...FIRST_VERSION};
+    return {
+        id,
+        email,
+        displayName: mailbox.charAt(0).toUpperCase() + mailbox.slice(1),
+        createdAt: now,
+        ...FIRST_VERSION,
+    };
 }
 
 export function renameUser(context: ChangeContext, payload: Payload<'users', 'update'>): Verdict {
@@ -104,7 +118,14 @@ export function createInvite(actor: Actor, code: string): Invite {
     if (live.length >= MAX_LIVE_INVITES || draft.get('invites', code)) {
         throw new Refusal('limit_reached', `A home has at most ${MAX_LIVE_INVITES} live codes. Revoke one first`);
     }
-    const invite = {id: code, code, homeId, createdBy: userId, expiresAt: addDaysToTime(now, INVITE_DAYS), revoked: false};
+    const invite = {
+        id: code,
+        code,
+        homeId,
+        createdBy: userId,
+        expiresAt: addDaysToTime(now, INVITE_DAYS),
+        revoked: false,
+    };
     draft.put('invites', invite);
     return invite;
 }

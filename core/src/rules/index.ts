@@ -4,7 +4,16 @@ export * from './cleanUp';
 export {type Actor, Refusal, REFUSAL_STATUS, type RefusalCode} from './context';
 export * from './departures';
 export {lineHolding, openLinesOf} from './groceryLines';
-export {createHome, createInvite, isLiveInvite, joinHome, newInviteCode, newUser, revokeInvite, transferHome} from './homes';
+export {
+    createHome,
+    createInvite,
+    isLiveInvite,
+    joinHome,
+    newInviteCode,
+    newUser,
+    revokeInvite,
+    transferHome,
+} from './homes';
 export {problemWithDates} from './kitchen';
 export {KEEP_DAYS, MEALS_PER_SLOT, PLANNER_DAYS} from './meals';
 export {setRecipePhoto, upcomingMealsOf, visibleRecipe} from './recipes';

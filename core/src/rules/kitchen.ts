@@ -5,8 +5,13 @@ import {type ChangeContext, homeOf, mustExist, Refusal, type Verdict} from './co
 import {editRow} from './edits';
 import {FIRST_VERSION} from './versions';
 
-export function problemWithDates({boughtAt, expiresAt}: Pick<KitchenEntry, 'boughtAt' | 'expiresAt'>): string | undefined {
-    return expiresAt !== null && expiresAt < boughtAt ? 'The expiry date cannot be before the day it was bought' : undefined;
+export function problemWithDates({
+    boughtAt,
+    expiresAt,
+}: Pick<KitchenEntry, 'boughtAt' | 'expiresAt'>): string | undefined {
+    return expiresAt !== null && expiresAt < boughtAt
+        ? 'The expiry date cannot be before the day it was bought'
+        : undefined;
 }
 
 function checkDates(entry: KitchenEntry): void {

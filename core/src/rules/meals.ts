@@ -109,7 +109,8 @@ export function updateMeal(context: ChangeContext, payload: Payload<'plannedMeal
         checkWindow(date, today, now);
     }
     const staysInSlot = date === meal.date && slot === meal.slot;
-    const position = payload.position ?? (staysInSlot ? meal.position : nextPosition(slotMates(draft, {...meal, date, slot})));
+    const position =
+        payload.position ?? (staysInSlot ? meal.position : nextPosition(slotMates(draft, {...meal, date, slot})));
     const recipeId = payload.recipeId || payload.placeholder ? recipeIdFor(context, payload) : meal.recipeId;
     seatMeal(draft, revise(meal, {date, slot, position, recipeId}, changeId));
     removePlaceholderOf(draft, meal);
