@@ -27,7 +27,7 @@ export function loadMockNavigation() {
     const {Modals} = require(`${MOCK}/Components/Modals`);
     const {Overlays} = require(`${MOCK}/Components/Overlays`);
 
-    // The mock would keep a switch of tab, or one screen's hiding of the tab bar, and apply it for ever after.
+    // The mock would keep a switch of tab, and repeat it at every later change of options.
     const tabs = require(`${MOCK}/Layouts/BottomTabsNode`).default.prototype;
     const {mergeOptions} = tabs;
     tabs.mergeOptions = function (options) {

@@ -56,8 +56,6 @@ export function defaultOptions(): Options {
 /** While a screen holds unsaved edits, every way out reports to it instead of closing it. */
 export function leavingOptions(isFree: boolean): Options {
     return {
-        // A tap on the current tab would pop the editor, and cannot be held back.
-        bottomTabs: {visible: false},
         popGesture: isFree,
         modal: {swipeToDismiss: isFree},
         topBar: {backButton: {popStackOnPress: isFree}},

@@ -19,6 +19,12 @@ interface Navigator {
     close: () => void;
 }
 
+function pushScreen({componentId}: ScreenScope, name: ScreenName, passProps?: object): Promise<unknown> {
+    // Editors cover the tab bar: a tap on the current tab would pop them, and cannot be held back.
+    const options = name.includes('Edit') ? {bottomTabs: {visible: false}} : {};
+    return Navigation.push(componentId, {component: {name, passProps, options}});
+}
+
 function showModal({componentId}: ScreenScope, name: ScreenName, props?: object): Promise<unknown> {
     const modalId = `${componentId}/${Date.now()}`;
     const close = {
@@ -45,8 +51,7 @@ export function useNavigation(): Navigator {
     const scope = useScreenScope();
     return useMemo(
         () => ({
-            push: (name, ...[passProps]) =>
-                openOnce(scope, () => Navigation.push(scope.componentId, {component: {name, passProps}})),
+            push: (name, ...[passProps]) => openOnce(scope, () => pushScreen(scope, name, passProps)),
             openModal: (name, ...[props]) => openOnce(scope, () => showModal(scope, name, props)),
             close: () => closeScreen(scope),
         }),
