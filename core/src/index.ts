@@ -2,6 +2,8 @@ export * from './amounts';
 export * from './dates';
 export * from './entities';
 export * from './grocery';
+export * from './grocery/adding';
+export * from './ids';
 export * from './items';
 export * from './kitchen';
 export * from './planner';

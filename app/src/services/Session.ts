@@ -1,0 +1,85 @@
+import {z} from 'zod';
+import {userClosed} from '../store/data';
+import {statusChanged} from '../store/status';
+import type {StateAccess} from '../store/types';
+import {Api, type Fetch} from './Api';
+import type {Device} from './device/types';
+import {decode, encode} from './saved/format';
+import type {Saver} from './saved/Saver';
+
+const KEY = 'session';
+const savedSession = z.object({server: z.string(), userId: z.string().optional(), skippedHomeSetup: z.boolean()});
+
+/** Who is signed in on this device, and to which server. */
+export class Session {
+    private token?: string;
+
+    constructor(
+        private readonly device: Device,
+        private readonly fetch: Fetch,
+        private readonly state: StateAccess,
+        private readonly saver: Saver,
+        private readonly notify: (text: string) => void,
+    ) {}
+
+    get api(): Api {
+        const {token} = this;
+        return new Api(this.fetch, this.state.getState().status.server, token, () => {
+            // A late refusal of an earlier token says nothing about this one.
+            if (token && token === this.token) {
+                void this.expire();
+            }
+        });
+    }
+
+    async resume(): Promise<void> {
+        const {storage, vault, defaultServer} = this.device;
+        await this.saver.guarded(async () => {
+            this.state.dispatch(statusChanged({server: defaultServer}));
+            const [token, stored] = await Promise.all([vault.read(), storage.getMany([KEY])]);
+            const {userId, ...status} = decode(stored[KEY], savedSession) ?? {};
+            this.state.dispatch(statusChanged(status));
+            if (token && userId) {
+                this.token = token;
+                await this.saver.open(userId);
+            }
+        });
+        this.state.dispatch(statusChanged({isLoaded: true}));
+    }
+
+    async begin(token: string, userId: string): Promise<void> {
+        this.token = token;
+        this.state.dispatch(statusChanged({skippedHomeSetup: false, areCallsFailing: false}));
+        await this.saver.open(userId);
+        // The user and server first: a token must never be read back beside another user's data.
+        await this.remember();
+        await this.saver.guarded(() => this.device.vault.write(token));
+    }
+
+    remember(): Promise<void> {
+        const {status, data} = this.state.getState();
+        const saved = {server: status.server, userId: data.userId, skippedHomeSetup: status.skippedHomeSetup};
+        return this.saver.guarded(() => this.device.storage.setMany({[KEY]: encode(saved)}));
+    }
+
+    /** Signs out, and takes all of the user's data off the device. */
+    async end(userId = this.state.getState().data.userId): Promise<void> {
+        await this.close();
+        await this.saver.erase(userId, 'everything');
+    }
+
+    /** The server no longer accepts the token. Unsent work waits for the same user to sign in again. */
+    private async expire(): Promise<void> {
+        const {userId} = this.state.getState().data;
+        const closed = this.close();
+        this.notify('You have been signed out');
+        await Promise.all([closed, this.saver.erase(userId, 'cache')]);
+    }
+
+    private async close(): Promise<void> {
+        this.token = undefined;
+        this.state.dispatch(userClosed());
+        this.state.dispatch(statusChanged({areCallsFailing: false}));
+        await Promise.all([this.saver.guarded(() => this.device.vault.clear()), this.remember()]);
+    }
+}

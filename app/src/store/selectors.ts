@@ -1,0 +1,47 @@
+import {createItemIndex, type Day, type Home, type Tables, type User} from '@kitchen/core';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import type {LostEdit} from './data';
+import type {AppState} from './types';
+
+export const selectRows = (state: AppState): Tables => state.data.visible;
+export const selectConfirmedRows = (state: AppState): Tables => state.data.confirmed;
+export const selectPendingIds = (state: AppState): ReadonlySet<string> => state.data.pendingIds;
+export const selectLostEdits = (state: AppState): readonly LostEdit[] => state.data.lostEdits;
+export const selectServer = (state: AppState): string => state.status.server;
+export const selectToday = (state: AppState): Day => state.status.today;
+export const selectTimeZoneOffset = (state: AppState): number => state.status.timeZoneOffset;
+export const selectStorageFailed = (state: AppState): boolean => state.status.storageFailed;
+export const selectIsOffline = ({status}: AppState): boolean => !status.isConnected || status.areCallsFailing;
+
+export function selectUser({data}: AppState): User | undefined {
+    return data.visible.users[data.userId ?? ''];
+}
+
+export function selectHome({data}: AppState): Home | undefined {
+    return data.visible.homes[data.visible.memberships[data.userId ?? '']?.homeId ?? ''];
+}
+
+/** An item's catalog row travels with its first add, and the two are one change to the user. */
+export function selectWaitingCount({data}: AppState): number {
+    return data.queue.filter(({change}) => change.table !== 'catalogItems' || change.op !== 'insert').length;
+}
+
+export function selectStage(state: AppState): 'starting' | 'signedOut' | 'needsHome' | 'ready' {
+    const {data, status} = state;
+    if (!status.isLoaded) {
+        return 'starting';
+    }
+    if (!data.userId) {
+        return 'signedOut';
+    }
+    if (!data.cursor) {
+        return selectIsOffline(state) ? 'ready' : 'starting';
+    }
+    return selectHome(state) || status.skippedHomeSetup ? 'ready' : 'needsHome';
+}
+
+export const selectItemIndex = createSelector(
+    [(state: AppState) => state.status.reference, (state: AppState) => state.data.visible.catalogItems],
+    (reference, catalog) => createItemIndex(reference, Object.values(catalog)),
+    {argsMemoize: lruMemoize},
+);

@@ -1,0 +1,46 @@
+import {applyEdit, Draft, type Edit, newId, parseEdit, readerOf, Refusal} from '@kitchen/core';
+import {CONFLICT_NOTICE, inPlainWords} from '../services/sync/notices';
+import {changesQueued, type QueuedChange} from './data';
+import {selectHome} from './selectors';
+import type {Thunk} from './types';
+
+export interface Submitted {
+    changeIds: string[];
+    problem?: string;
+    code?: string;
+}
+
+const turnedDown = (reason: string, code?: string): Submitted => ({changeIds: [], problem: inPlainWords(reason), code});
+
+/** Shows edits at once and queues them: all of them or, if a rule objects to one, none. */
+export function submit(edits: readonly Edit[]): Thunk<Submitted> {
+    return (dispatch, getState, {sync}) => {
+        const {userId = '', visible, queue} = getState().data;
+        const author = {userId, homeId: selectHome(getState())?.id ?? null, now: new Date().toISOString()};
+        const draft = new Draft(readerOf(visible));
+        // The clock keeps two browser tabs' changes in order; the count keeps it when the clock goes back.
+        const firstOrder = Math.max(Date.now(), (queue[queue.length - 1]?.order ?? 0) + 1);
+        const queued: QueuedChange[] = [];
+        try {
+            for (const edit of edits) {
+                const change = {...parseEdit(edit), id: newId(), createdAt: author.now};
+                const {result, writes} = applyEdit(draft, author, change.id, change);
+                if (result.status !== 'applied') {
+                    return turnedDown(result.reason ?? CONFLICT_NOTICE, result.code ?? result.status);
+                }
+                draft.include(writes);
+                queued.push({change, homeId: author.homeId, order: firstOrder + queued.length});
+            }
+        } catch (error) {
+            if (error instanceof Refusal) {
+                return turnedDown(error.message, error.code);
+            }
+            throw error;
+        }
+        if (queued.length > 0) {
+            dispatch(changesQueued({queued, writes: draft.writes}));
+            sync.noticeQueue();
+        }
+        return {changeIds: queued.map(({change}) => change.id)};
+    };
+}
