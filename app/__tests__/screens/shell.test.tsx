@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {launchPhone} from '../support/launchPhone';
 
 // The shell alone: a store that is only told what to say, and two small screens in place of the Grocery area.
-jest.mock('../../src/store', () => mockStore(), {virtual: true});
+jest.mock('../../src/store', () => mockStore());
 jest.mock('../../src/screens/Grocery', () => mockArea());
 jest.mock('../../src/screens/Account', () => mockLabels('Account/SignIn', 'Account/HomeSetup'));
 jest.mock('../../src/screens/Kitchen', () => mockLabels('Kitchen/List'));
