@@ -1,10 +1,20 @@
-import type {ReactElement} from 'react';
-import {EmptyCard, Screen} from '../../components';
+import {type ReactElement, useState} from 'react';
+import {Form, Screen} from '../../components';
+import {CodeStep, type Delivery} from './CodeStep';
+import {EmailStep} from './EmailStep';
 
 export function SignIn(): ReactElement {
+    const [email, setEmail] = useState('');
+    const [delivery, setDelivery] = useState<Delivery>();
     return (
         <Screen>
-            <EmptyCard icon="home-outline" title="Sign in" />
+            <Form>
+                {delivery ? (
+                    <CodeStep email={email.trim()} delivery={delivery} onBack={() => setDelivery(undefined)} />
+                ) : (
+                    <EmailStep email={email} onChangeEmail={setEmail} onSent={setDelivery} />
+                )}
+            </Form>
         </Screen>
     );
 }

@@ -1,10 +1,52 @@
 import type {ReactElement} from 'react';
-import {EmptyCard, Screen} from '../../components';
+import {ScrollView} from 'react-native';
+import {PullToRefresh, Row, Screen, SectionHeader, Text} from '../../components';
+import {selectHome, selectUser, useAppSelector} from '../../store';
+import {useNavigation} from '../../utils/navigation';
+import {AccountRows} from './AccountRows';
+import {Avatar} from './Avatar';
+import {HomeRows} from './HomeRows';
 
 export function SettingsList(): ReactElement {
+    const {openModal} = useNavigation();
+    const user = useAppSelector(selectUser);
+    const home = useAppSelector(selectHome);
     return (
         <Screen>
-            <EmptyCard icon="cog-outline" title="Settings" />
+            <ScrollView refreshControl={<PullToRefresh />}>
+                {user && (
+                    <Row
+                        left={<Avatar large name={user.displayName} />}
+                        title={<Text variant="title">{user.displayName}</Text>}
+                        subtitle={user.email}
+                        aria-label={`${user.displayName}, ${user.email}. Change your name`}
+                        chevron
+                        onPress={() => openModal('Settings/RenameUser')}
+                    />
+                )}
+                <SectionHeader title="Home" />
+                {home ? (
+                    <HomeRows home={home} />
+                ) : (
+                    <>
+                        <Row
+                            icon="home-plus-outline"
+                            title="Create home"
+                            subtitle="Start a grocery list, kitchen and planner"
+                            chevron
+                            onPress={() => openModal('Account/AddHome', {path: 'create'})}
+                        />
+                        <Row
+                            icon="account-key-outline"
+                            title="Join home"
+                            subtitle="With a code from its owner"
+                            chevron
+                            onPress={() => openModal('Account/AddHome', {path: 'join'})}
+                        />
+                    </>
+                )}
+                <AccountRows />
+            </ScrollView>
         </Screen>
     );
 }
