@@ -1,1 +1,3 @@
-export {};
+export {type CheckedLine, checkIngredients} from './coverage';
+export * from './needs';
+export {scaleIngredients} from './quantities';

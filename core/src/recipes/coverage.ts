@@ -1,0 +1,81 @@
+import type {Day} from '../dates';
+import type {Ingredient, KitchenEntry} from '../entities';
+import type {ItemChoice, ItemIndex} from '../items';
+import {readerOf, rowsWhere, type Tables} from '../rows';
+import {openLinesOf} from '../rules';
+import {itemOfIngredient} from './ingredientItems';
+import {areComparable, type Measured, sumIn, totalsOf} from './quantities';
+
+export type Wanted = Pick<Ingredient, 'name' | 'quantity' | 'unit'>;
+
+export interface CheckedLine<Line extends Wanted = Ingredient> {
+    line: Line;
+    item: ItemChoice;
+    isInKitchen: boolean;
+    isOnTap: boolean;
+    /** It would be needed if expired food did not count. */
+    reliesOnExpired: boolean;
+    isListed: boolean;
+    /** What the kitchen has, where that is known. */
+    stock: Measured[];
+}
+
+export function measuredAmong(lines: readonly Omit<Wanted, 'name'>[]): Measured[] {
+    return lines.flatMap(({quantity, unit}) => (quantity === null ? [] : [{quantity, unit}]));
+}
+
+function amountsOf(entries: readonly KitchenEntry[]): Measured[] {
+    return measuredAmong(entries.map(({amount, unit}) => ({quantity: amount, unit})));
+}
+
+/** `wanted` is every amount of this item that is asked for, since its lines draw on the same stock. */
+function covers(entries: readonly KitchenEntry[], {quantity, unit}: Wanted, wanted: readonly Measured[]): boolean {
+    if (quantity === null) {
+        return entries.length > 0;
+    }
+    return (
+        entries.some(entry => entry.amount === null || (!entry.tracked && !areComparable(entry.unit, unit))) ||
+        (entries.length > 0 && sumIn(unit, amountsOf(entries)) >= sumIn(unit, wanted) - 1e-9)
+    );
+}
+
+export function groupByItem<T extends {item: ItemChoice}>(members: readonly T[]): Map<string, [T, ...T[]]> {
+    const groups = new Map<string, [T, ...T[]]>();
+    for (const member of members) {
+        const group = groups.get(member.item.id);
+        if (group) {
+            group.push(member);
+        } else {
+            groups.set(member.item.id, [member]);
+        }
+    }
+    return groups;
+}
+
+/** Holds ingredients against the kitchen and the list, in their order. Lines of one item are totalled first. */
+export function checkIngredients<Line extends Wanted>(
+    rows: Tables,
+    index: ItemIndex,
+    ingredients: readonly Line[],
+    today: Day,
+): CheckedLine<Line>[] {
+    const resolved = ingredients.map(line => ({line, ...itemOfIngredient(index, line.name)}));
+    const byItem = groupByItem(resolved);
+    return resolved.map(({line, item, isOnTap}) => {
+        const wanted = measuredAmong(byItem.get(item.id)?.map(each => each.line) ?? []);
+        const entries = rowsWhere(rows.kitchenEntries, 'catalogItemId', item.id).filter(
+            ({status, amount}) => status === 'in_stock' && amount !== 0,
+        );
+        const fresh = entries.filter(({expiresAt}) => expiresAt === null || expiresAt >= today);
+        const isStocked = !isOnTap && covers(entries, line, wanted);
+        return {
+            line,
+            item,
+            isOnTap,
+            isInKitchen: isOnTap || isStocked,
+            reliesOnExpired: isStocked && fresh.length < entries.length && !covers(fresh, line, wanted),
+            isListed: !isOnTap && openLinesOf(readerOf(rows), item.id).length > 0,
+            stock: totalsOf(amountsOf(entries)),
+        };
+    });
+}

@@ -1,0 +1,46 @@
+import {formatAmount, MAX_QUANTITY} from '../amounts';
+import type {Day} from '../dates';
+import {NOTE_LENGTH} from '../entities';
+import {addToListEdits} from '../grocery/adding';
+import type {ItemIndex} from '../items';
+import type {Edit} from '../protocol';
+import type {Tables} from '../rows';
+import {FIRST_VERSION} from '../rules/versions';
+import {type CheckedLine, checkIngredients, groupByItem, measuredAmong, type Wanted} from './coverage';
+import {totalsOf} from './quantities';
+
+export interface ListAdds {
+    edits: Edit[];
+    /** How many lines they add. */
+    count: number;
+}
+
+/** One line for each item that is not on the list yet. Amounts that the line cannot hold go in its note. */
+export function listingEdits(rows: Tables, lines: readonly CheckedLine<Wanted>[]): ListAdds {
+    const groups = [...groupByItem(lines.filter(({isListed}) => !isListed)).values()];
+    const edits = groups.flatMap(group => {
+        const totals = totalsOf(measuredAmong(group.map(({line}) => line)));
+        const main = totals.find(({quantity}) => quantity <= MAX_QUANTITY);
+        const rest = totals.filter(total => total !== main).map(({quantity, unit}) => formatAmount(quantity, unit));
+        const note = rest.length > 0 ? `${main ? 'plus ' : ''}${rest.join(', ')}`.slice(0, NOTE_LENGTH) : null;
+        return addToListEdits(rows, group[0].item, {...main, note, unlessListed: true});
+    });
+    return {edits, count: groups.length};
+}
+
+/** Adds, in full, what the kitchen cannot cover of these ingredients taken together. */
+export function neededEdits(rows: Tables, index: ItemIndex, ingredients: readonly Wanted[], today: Day): ListAdds {
+    const needed = checkIngredients(rows, index, ingredients, today).filter(({isInKitchen}) => !isInKitchen);
+    return listingEdits(rows, needed);
+}
+
+/** Takes back what these edits put on the list, and leaves what anyone has added since. */
+export function undoNeededEdits(edits: readonly Edit[]): Edit[] {
+    return edits.flatMap((edit): Edit[] => {
+        if (edit.table !== 'groceryItems' || edit.op !== 'insert') {
+            return [];
+        }
+        const {id, quantity = null} = edit.payload;
+        return [{table: 'groceryItems', op: 'delete', payload: {id, ...FIRST_VERSION, takeBack: quantity}}];
+    });
+}
