@@ -1,1 +1,3 @@
-export {};
+export * from './choices';
+export * from './days';
+export * from './edits';

@@ -1,5 +1,5 @@
 import {addDays, type Day, todayAnywhere} from '../dates';
-import type {PlannedMeal, Recipe} from '../entities';
+import {type PlannedMeal, plannedMealSchema, type Recipe} from '../entities';
 import type {Payload} from '../protocol';
 import type {Draft} from '../rows';
 import {type ChangeContext, homeOf, mustExist, Refusal, type Verdict} from './context';
@@ -70,20 +70,23 @@ function nextPosition(mates: PlannedMeal[]): number {
     return (mates[mates.length - 1]?.position ?? -1) + 1;
 }
 
+function atPosition(meal: PlannedMeal, position: number): PlannedMeal {
+    return meal.position === position ? meal : {...meal, position};
+}
+
 /** Meals at or after its position make room. They keep their versions: being nudged is not being edited. */
 function seatMeal(draft: Draft, meal: PlannedMeal): void {
     const mates = slotMates(draft, meal);
     if (mates.length >= MEALS_PER_SLOT) {
         throw new Refusal('limit_reached', `slot: A slot holds at most ${MEALS_PER_SLOT} meals`);
     }
-    draft.put('plannedMeals', meal);
-    let taken = meal.position;
-    for (const mate of mates) {
-        if (mate.position === taken) {
-            taken += 1;
-            draft.put('plannedMeals', {...mate, position: taken});
-        }
+    const seats = [...mates.filter(({position}) => position < meal.position), meal];
+    for (const mate of mates.filter(({position}) => position >= meal.position)) {
+        seats.push(atPosition(mate, Math.max(mate.position, nextPosition(seats))));
     }
+    // A slot whose numbers have run out counts from 0 again.
+    const fits = plannedMealSchema.shape.position.safeParse(nextPosition(seats)).success;
+    seats.forEach((seat, index) => draft.put('plannedMeals', fits ? seat : atPosition(seat, index)));
 }
 
 export function insertMeal(context: ChangeContext, payload: Payload<'plannedMeals', 'insert'>): Verdict {

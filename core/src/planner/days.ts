@@ -1,0 +1,44 @@
+import {addDays, type Day} from '../dates';
+import {type Ingredient, type PlannedMeal, type Recipe, type Slot, SLOTS} from '../entities';
+import {rowsWhere, type Tables} from '../rows';
+import {PLANNER_DAYS} from '../rules';
+
+export type PlanRows = Pick<Tables, 'plannedMeals' | 'recipes'>;
+
+export interface Meal extends PlannedMeal {
+    recipe: Recipe;
+}
+
+export interface PlanDay {
+    date: Day;
+    slots: {slot: Slot; meals: Meal[]}[];
+}
+
+export function mealById({plannedMeals, recipes}: PlanRows, id: string): Meal | undefined {
+    const meal = plannedMeals[id];
+    const recipe = meal && recipes[meal.recipeId];
+    return recipe && {...meal, recipe};
+}
+
+export function mealsIn(rows: PlanRows, date: Day, slot: Slot): Meal[] {
+    return rowsWhere<'plannedMeals'>(rows.plannedMeals, 'date', date)
+        .filter(meal => meal.slot === slot)
+        .flatMap(({id}) => mealById(rows, id) ?? [])
+        .sort((a, b) => a.position - b.position);
+}
+
+export function plannerDates(today: Day): Day[] {
+    return Array.from({length: PLANNER_DAYS}, (_, offset) => addDays(today, offset));
+}
+
+export function planDays(rows: PlanRows, today: Day): PlanDay[] {
+    return plannerDates(today).map(date => ({
+        date,
+        slots: SLOTS.map(slot => ({slot, meals: mealsIn(rows, date, slot)})),
+    }));
+}
+
+/** A recipe that is planned twice brings its ingredients twice. */
+export function plannedIngredients(days: readonly PlanDay[]): Ingredient[] {
+    return days.flatMap(({slots}) => slots.flatMap(({meals}) => meals.flatMap(({recipe}) => recipe.ingredients)));
+}
