@@ -1,9 +1,7 @@
 const shared = {
     preset: '@react-native/jest-preset',
     // These packages ship only ES modules or untranspiled source.
-    transformIgnorePatterns: [
-        'node_modules/(?!.*(react-native|@rneui|@shopify|uuid|immer|react-redux|@reduxjs|numeric-quantity))',
-    ],
+    transformIgnorePatterns: ['node_modules/(?!.*(react-native|@rneui|@shopify|uuid|immer|react-redux|@reduxjs))'],
 };
 
 module.exports = {

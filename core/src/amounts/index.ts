@@ -1,3 +1,3 @@
 export {formatAmount, readAmount, stepAmount} from './fields';
 export * from './quantities';
-export {canonicalUnit, COMMON_UNITS, convertQuantity} from './units';
+export {canonicalUnit, MAX_UNIT_LENGTH, COMMON_UNITS, convertQuantity} from './units';

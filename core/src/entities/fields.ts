@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {canonicalUnit, MAX_QUANTITY, roundQuantity} from '../amounts';
+import {canonicalUnit, MAX_QUANTITY, MAX_UNIT_LENGTH, roundQuantity} from '../amounts';
 import {tidyName} from '../items/names';
 
 // No database stores NUL or half a surrogate pair as it was sent.
@@ -39,7 +39,7 @@ export const quantityField = z
 export const unitField = storableText
     .nullable()
     .overwrite(canonicalUnit)
-    .refine(unit => unit === null || unit.length <= 10, tooLong(10));
+    .refine(unit => unit === null || unit.length <= MAX_UNIT_LENGTH, tooLong(MAX_UNIT_LENGTH));
 
 export const versionFields = {
     version: z.int32().min(0),

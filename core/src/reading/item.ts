@@ -1,9 +1,7 @@
 import {TOO_LARGE, TOO_SMALL} from '../amounts/fields';
+import {ITEM_NAME_LENGTH, NOTE_LENGTH} from '../entities';
 import {MAX_QUANTITY, roundQuantity} from '../amounts/quantities';
 import {MAX_UNIT_LENGTH} from '../amounts/units';
-
-const MAX_NAME_LENGTH = 60;
-const MAX_NOTE_LENGTH = 120;
 
 export interface ReadItem {
     name: string;
@@ -24,11 +22,11 @@ export function problemWithItem({name, quantity, unit, note}: ReadItem): string 
     if (name === '') {
         return 'Type the name of the item.';
     }
-    if (name.length > MAX_NAME_LENGTH) {
-        return `A name can have at most ${MAX_NAME_LENGTH} characters. This one has ${name.length}.`;
+    if (name.length > ITEM_NAME_LENGTH) {
+        return `A name can have at most ${ITEM_NAME_LENGTH} characters. This one has ${name.length}.`;
     }
-    if (note !== null && note.length > MAX_NOTE_LENGTH) {
-        return `A note can have at most ${MAX_NOTE_LENGTH} characters. This one has ${note.length}.`;
+    if (note !== null && note.length > NOTE_LENGTH) {
+        return `A note can have at most ${NOTE_LENGTH} characters. This one has ${note.length}.`;
     }
     if (unit !== null && unit.length > MAX_UNIT_LENGTH) {
         return `A unit can have at most ${MAX_UNIT_LENGTH} characters.`;

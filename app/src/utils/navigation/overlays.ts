@@ -35,7 +35,8 @@ function showOverlay(name: ScreenName, passProps: object, id?: string): void {
             passProps,
             options: {
                 layout: {backgroundColor: 'transparent', componentBackgroundColor: 'transparent'},
-                overlay: {interceptTouchOutside: false},
+                // Only a question takes the keyboard, and with it the screen reader.
+                overlay: {interceptTouchOutside: false, handleKeyboardEvents: name !== 'Overlay/Toast'},
             },
         },
     });
