@@ -1,10 +1,101 @@
-import type {ReactElement} from 'react';
-import {EmptyCard, Screen} from '../../components';
+import {grocerySections, type GrocerySections, type ItemChoice, listAsText} from '@kitchen/core';
+import {type ReactElement, startTransition, useEffect, useMemo, useRef, useState} from 'react';
+import {Platform, StyleSheet, type TextInput, View} from 'react-native';
+import {Screen} from '../../components';
+import {selectHome, selectItemIndex, selectRows, selectToday, useAppSelector} from '../../store';
+import {useDevice, useIsVisible, useToast, useTopBar} from '../../utils/navigation';
+import {NeedsHome} from '../Account/NeedsHome';
+import {AddBox} from './AddBox';
+import {Lines} from './Lines';
+import {Suggestions} from './Suggestions';
+import {useGroceryActions} from './useGroceryActions';
+import {useSteady} from './useSteady';
+import {UsualItems} from './UsualItems';
 
 export function GroceryList(): ReactElement {
+    const hasHome = useAppSelector(state => selectHome(state) !== undefined);
+    const groceryItems = useAppSelector(state => selectRows(state).groceryItems);
+    const catalogItems = useAppSelector(state => selectRows(state).catalogItems);
+    const index = useAppSelector(selectItemIndex);
+    const today = useAppSelector(selectToday);
+    const sections = useMemo(
+        () => grocerySections({groceryItems, catalogItems}, index, today),
+        [groceryItems, catalogItems, index, today],
+    );
+    const isEmpty = sections.food.length + sections.nonFood.length === 0;
+
+    const {screen, sharing} = useDevice();
+    const isShopping = useIsVisible() && !isEmpty;
+    useEffect(() => (isShopping ? screen.keepAwake() : undefined), [screen, isShopping]);
+
+    const toast = useToast();
+    async function share(): Promise<void> {
+        if ((await sharing.shareText(listAsText(sections))) === 'copied') {
+            toast('List copied');
+        }
+    }
+    useTopBar({
+        title: 'Grocery',
+        buttons: hasHome ? [{title: 'Share the list', icon: 'share', disabled: isEmpty, onPress: share}] : [],
+    });
+
+    return hasHome ? <HomeList sections={sections} /> : <NeedsHome />;
+}
+
+function HomeList({sections}: {sections: GrocerySections}): ReactElement {
+    const actions = useGroceryActions();
+    const box = useRef<TextInput>(null);
+    const [{text, problem}, setTyped] = useState<{text: string; problem?: string}>({text: ''});
+    const [isAdding, setAdding] = useState(false);
+    const [steady, hold] = useSteady({sections, isAdding});
+    const isTyping = text.trim() !== '';
+
+    function add(typed: string, choice?: ItemChoice): void {
+        const outcome = actions.add(typed, choice);
+        setTyped({text: outcome.rest, problem: outcome.problem});
+        hold.release();
+        box.current?.focus();
+    }
+
+    const focusHandlers = {
+        onFocus() {
+            setAdding(true);
+            hold.release();
+        },
+        // Deferred, so that the usual items stay when the focus is only passing to one of them.
+        onBlur: () => startTransition(() => setAdding(false)),
+    };
+
     return (
         <Screen>
-            <EmptyCard icon="cart-outline" title="Nothing to buy yet." />
+            <AddBox
+                ref={box}
+                text={text}
+                problem={problem}
+                onChangeText={typed => setTyped({text: typed})}
+                onAdd={add}
+                {...focusHandlers}
+            />
+            <View style={styles.fill}>
+                {/* Covered, not unmounted, so that the list keeps its scroll position. */}
+                <View
+                    aria-hidden={isTyping}
+                    style={[styles.fill, isTyping && styles.covered]}
+                    onStartShouldSetResponderCapture={() => {
+                        hold.touch();
+                        return false;
+                    }}>
+                    {steady.isAdding && <UsualItems onChoose={choice => add('', choice)} {...focusHandlers} />}
+                    <Lines sections={steady.sections} hold={hold} />
+                </View>
+                {isTyping && <Suggestions text={text} onChoose={choice => add(text, choice)} />}
+            </View>
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    fill: {flex: 1},
+    // A browser's Tab key would still reach rows that are merely covered.
+    covered: Platform.select<object>({web: {visibility: 'hidden'}, default: {}}),
+});

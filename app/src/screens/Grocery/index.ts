@@ -1,5 +1,7 @@
+import {LineEdit} from './Edit';
 import {GroceryList} from './List';
 
 export const screens = {
     'Grocery/List': () => GroceryList,
+    'Grocery/Edit': () => LineEdit,
 };

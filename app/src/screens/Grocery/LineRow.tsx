@@ -1,0 +1,98 @@
+import {formatAmount, type GroceryItem, lineHolding, type ListedLine, readerOf} from '@kitchen/core';
+import {memo, type ReactElement, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {Icon, IconButton, Row, Text} from '../../components';
+import {selectPendingIds, selectRows, selectUser, useAppSelector} from '../../store';
+import {useNavigation} from '../../utils/navigation';
+import {SwipeToDelete} from './SwipeToDelete';
+import {useGroceryActions} from './useGroceryActions';
+import type {Hold} from './useSteady';
+
+interface Props extends ListedLine {
+    hold: Hold;
+}
+
+function useAdder({addedBy}: GroceryItem): string {
+    return useAppSelector(state =>
+        addedBy === selectUser(state)?.id ? 'you' : (selectRows(state).users[addedBy]?.displayName ?? 'Former member'),
+    );
+}
+
+/** `placed` is the line as it was when the list was laid out. The row keeps that place and shows the line as it is now. */
+export const LineRow = memo(function LineRow({line: placed, item, hold}: Props): ReactElement {
+    const {tick, untick, remove} = useGroceryActions();
+    const {push} = useNavigation();
+    const current = useAppSelector(state => lineHolding(readerOf(selectRows(state)), placed.id));
+    const line = current ?? placed;
+    const isPending = useAppSelector(state => selectPendingIds(state).has(line.id));
+    const adder = useAdder(line);
+    const ownTickId = useRef<string>(undefined);
+    const isOpen = current?.status === 'open';
+    const isBought = current?.status === 'bought';
+
+    function toggle(): void {
+        hold.touch();
+        if (isOpen) {
+            ownTickId.current = tick({line, item});
+        } else if (line.tickId && [placed.tickId, ownTickId.current].includes(line.tickId)) {
+            // Never someone else's tick that arrived just now: that tap was meant to buy.
+            void untick({line, item}, line.tickId);
+        }
+    }
+
+    function edit(): void {
+        hold.lift();
+        push('Grocery/Edit', {line, item});
+    }
+
+    const amount = formatAmount(line.quantity, line.unit);
+    const outcome = !isBought ? 'Deleted' : item.isFood ? 'Moved to Kitchen' : 'Bought';
+    const details = [isPending && 'Pending', ...(isOpen ? [line.note, `Added by ${adder}`] : [outcome])].filter(Boolean);
+    return (
+        <SwipeToDelete
+            rowId={placed.id}
+            enabled={isOpen}
+            onDelete={() => {
+                hold.touch();
+                remove({line, item});
+            }}>
+            <Row
+                testID={`line:${item.name}`}
+                role="checkbox"
+                aria-checked={isBought}
+                aria-label={[item.name, amount, ...details].filter(Boolean).join(', ')}
+                left={
+                    <Icon
+                        name={isBought ? 'check-circle' : isOpen ? 'checkbox-blank-circle-outline' : 'minus-circle-outline'}
+                        color={isBought ? 'green' : 'muted'}
+                        size={28}
+                    />
+                }
+                title={isOpen ? item.name : <Text variant="row" color="muted" style={styles.done}>{item.name}</Text>}
+                subtitle={
+                    <>
+                        {isPending && <><Icon name="clock-outline" size={13} /> </>}
+                        {details.join(' · ')}
+                    </>
+                }
+                {...(isOpen ? {figure: amount} : {value: amount})}
+                onPress={toggle}
+                onPressIn={hold.press}
+                onPressOut={hold.lift}
+                onLongPress={current && edit}
+                control={
+                    <IconButton
+                        icon="dots-vertical"
+                        color="muted"
+                        label={`Edit ${item.name}`}
+                        disabled={!current}
+                        onPress={edit}
+                        style={styles.edit}
+                    />
+                }
+            />
+        </SwipeToDelete>
+    );
+});
+
+const styles = StyleSheet.create({done: {textDecorationLine: 'line-through'}, edit: {marginLeft: -16, marginRight: -8}});
