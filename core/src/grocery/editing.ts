@@ -1,7 +1,7 @@
 import {readAmount} from '../amounts';
 import {type CatalogItem, type GroceryItem, groceryItemSchema, type KitchenEntry} from '../entities';
 import type {Edit} from '../protocol';
-import {rowsWhere, type Tables} from '../rows';
+import {readerOf, type Tables} from '../rows';
 import {basisOf} from '../rules';
 
 /** What has been typed in a line's editor. A field that was not touched is left out, and follows the line. */
@@ -18,7 +18,9 @@ export function lineFormOf({quantity, unit, note}: GroceryItem): Required<LineFo
 export function readLineForm({quantity, ...texts}: LineForm): {fields?: LineFields; problems: LineForm} {
     const amount = quantity === undefined ? {} : readAmount(quantity);
     const parsed = fieldsSchema.safeParse({...texts, ...amount});
-    const problems: LineForm = Object.fromEntries(parsed.error?.issues.map(({path, message}) => [path[0], message]) ?? []);
+    const problems: LineForm = Object.fromEntries(
+        parsed.error?.issues.map(({path, message}) => [path[0], message]) ?? [],
+    );
     return 'problem' in amount
         ? {problems: {...problems, quantity: String(amount.problem)}}
         : {fields: parsed.data, problems};
@@ -44,9 +46,15 @@ export function itemEdit(item: CatalogItem, fields: Partial<Pick<CatalogItem, 'i
 }
 
 export function stockedEntriesOf(rows: Tables, itemId: string): KitchenEntry[] {
-    return rowsWhere(rows.kitchenEntries, 'catalogItemId', itemId).filter(entry => entry.status === 'in_stock');
+    return readerOf(rows)
+        .where('kitchenEntries', 'catalogItemId', itemId)
+        .filter(entry => entry.status === 'in_stock');
 }
 
 export function unstockEdits(rows: Tables, itemId: string): Edit[] {
-    return stockedEntriesOf(rows, itemId).map(entry => ({table: 'kitchenEntries', op: 'delete', payload: basisOf(entry)}));
+    return stockedEntriesOf(rows, itemId).map(entry => ({
+        table: 'kitchenEntries',
+        op: 'delete',
+        payload: basisOf(entry),
+    }));
 }

@@ -2,7 +2,7 @@ import type {Day} from '../dates';
 import type {GroceryItem} from '../entities';
 import {newId} from '../ids';
 import type {Edit, Payload} from '../protocol';
-import {readerOf, rowsWhere, type Tables} from '../rows';
+import {readerOf, type Tables} from '../rows';
 import {basisOf, lineHolding} from '../rules';
 import {FIRST_VERSION} from '../rules/versions';
 
@@ -23,7 +23,9 @@ export function untickEdit(line: GroceryItem, tickId: string): Edit {
 
 /** Whether undoing this tick would throw away something that was since done to its kitchen entry. */
 export function isPurchaseEdited(rows: Tables, tickId: string): boolean {
-    return rowsWhere(rows.kitchenEntries, 'tickId', tickId).some(entry => entry.version > FIRST_VERSION.version);
+    return readerOf(rows)
+        .where('kitchenEntries', 'tickId', tickId)
+        .some(entry => entry.version > FIRST_VERSION.version);
 }
 
 export function deleteLineEdit(line: GroceryItem): Edit {
@@ -59,6 +61,8 @@ export function takeBackRounds(edits: readonly Edit[]): Add[][] {
 export function takeBackEdits(rows: Tables, adds: readonly Add[]): Edit[] {
     return adds.flatMap(({id, quantity}): Edit[] => {
         const line = lineHolding(readerOf(rows), id);
-        return line ? [{table: 'groceryItems', op: 'delete', payload: {...basisOf(line), id, takeBack: quantity ?? 1}}] : [];
+        return line
+            ? [{table: 'groceryItems', op: 'delete', payload: {...basisOf(line), id, takeBack: quantity ?? 1}}]
+            : [];
     });
 }

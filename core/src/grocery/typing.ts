@@ -4,6 +4,7 @@ import type {Edit} from '../protocol';
 import {problemWithItem, type ReadItem, readItemLines, writeItem} from '../reading';
 import type {Tables} from '../rows';
 import {addToListEdits} from './adding';
+import {itemEdit} from './editing';
 
 const MAX_ITEMS_AT_ONCE = 1000;
 const MAX_TEXT_LENGTH = 200 * MAX_ITEMS_AT_ONCE;
@@ -45,16 +46,24 @@ export function additionOfText(rows: Tables, index: ItemIndex, text: string): Ad
     const created = new Map<string, ItemChoice>();
     function choiceOf(name: string): ItemChoice {
         const key = nameKeyOf(name);
-        const known = index.match(name) ?? numberForms(key).map(form => created.get(form)).find(Boolean);
+        const known =
+            index.match(name) ??
+            numberForms(key)
+                .map(form => created.get(form))
+                .find(Boolean);
         const choice = known ?? index.resolve(name);
         created.set(key, choice);
         return choice;
     }
 
     const good = items.filter(item => !problemWithItem(item)).map(item => ({item, choice: choiceOf(item.name)}));
+    // Typing a removed item in full brings it back into suggestions.
+    const unhidden = [...new Set(good.map(({choice}) => rows.catalogItems[choice.id]))].flatMap(row =>
+        row?.hidden ? [itemEdit(row, {hidden: false})] : [],
+    );
     const bad = items.filter(problemWithItem);
     return {
-        edits: good.flatMap(({choice, item: {quantity, unit, note}}) => addToListEdits(rows, choice, {quantity, unit, note})),
+        edits: [...unhidden, ...good.flatMap(({choice, item}) => addToListEdits(rows, choice, item))],
         names: good.map(({choice}) => choice.name),
         rest: bad.length === 0 ? '' : good.length === 0 ? text : bad.map(writeItem).join('\n'),
         problem: bad[0] && problemWithItem(bad[0]),

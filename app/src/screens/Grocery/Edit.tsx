@@ -14,7 +14,19 @@ import {
     writeItem,
 } from '@kitchen/core';
 import {type ReactElement, useState} from 'react';
-import {Chip, Chips, ErrorText, Fields, Form, Row, Screen, StatusStrip, Stepper, SwitchRow, TextField} from '../../components';
+import {
+    Chip,
+    Chips,
+    ErrorText,
+    Fields,
+    Form,
+    Row,
+    Screen,
+    StatusStrip,
+    Stepper,
+    SwitchRow,
+    TextField,
+} from '../../components';
 import {selectRows, submit, useAppDispatch, useAppSelector} from '../../store';
 import {useLeaveGuard, useNavigation, useTopBar} from '../../utils/navigation';
 import {useGroceryActions} from './useGroceryActions';
@@ -113,7 +125,14 @@ export function LineEdit(opened: ListedLine): ReactElement {
                 <Chips>
                     {COMMON_UNITS.map(unit => {
                         const isChosen = unit === canonicalUnit(form.unit);
-                        return <Chip key={unit} title={unit} selected={isChosen} onPress={() => type('unit', isChosen ? '' : unit)} />;
+                        return (
+                            <Chip
+                                key={unit}
+                                title={unit}
+                                selected={isChosen}
+                                onPress={() => type('unit', isChosen ? '' : unit)}
+                            />
+                        );
                     })}
                 </Chips>
                 <SwitchRow

@@ -47,7 +47,9 @@ export const LineRow = memo(function LineRow({line: placed, item, hold}: Props):
 
     const amount = formatAmount(line.quantity, line.unit);
     const outcome = !isBought ? 'Deleted' : item.isFood ? 'Moved to Kitchen' : 'Bought';
-    const details = [isPending && 'Pending', ...(isOpen ? [line.note, `Added by ${adder}`] : [outcome])].filter(Boolean);
+    const details = [isPending && 'Pending', ...(isOpen ? [line.note, `Added by ${adder}`] : [outcome])].filter(
+        Boolean,
+    );
     return (
         <SwipeToDelete
             rowId={placed.id}
@@ -63,15 +65,33 @@ export const LineRow = memo(function LineRow({line: placed, item, hold}: Props):
                 aria-label={[item.name, amount, ...details].filter(Boolean).join(', ')}
                 left={
                     <Icon
-                        name={isBought ? 'check-circle' : isOpen ? 'checkbox-blank-circle-outline' : 'minus-circle-outline'}
+                        name={
+                            isBought
+                                ? 'check-circle'
+                                : isOpen
+                                  ? 'checkbox-blank-circle-outline'
+                                  : 'minus-circle-outline'
+                        }
                         color={isBought ? 'green' : 'muted'}
                         size={28}
                     />
                 }
-                title={isOpen ? item.name : <Text variant="row" color="muted" style={styles.done}>{item.name}</Text>}
+                title={
+                    isOpen ? (
+                        item.name
+                    ) : (
+                        <Text variant="row" color="muted" style={styles.done}>
+                            {item.name}
+                        </Text>
+                    )
+                }
                 subtitle={
                     <>
-                        {isPending && <><Icon name="clock-outline" size={13} /> </>}
+                        {isPending && (
+                            <>
+                                <Icon name="clock-outline" size={13} />{' '}
+                            </>
+                        )}
                         {details.join(' · ')}
                     </>
                 }
@@ -95,4 +115,7 @@ export const LineRow = memo(function LineRow({line: placed, item, hold}: Props):
     );
 });
 
-const styles = StyleSheet.create({done: {textDecorationLine: 'line-through'}, edit: {marginLeft: -16, marginRight: -8}});
+const styles = StyleSheet.create({
+    done: {textDecorationLine: 'line-through'},
+    edit: {marginLeft: -16, marginRight: -8},
+});

@@ -39,7 +39,7 @@ export function GroceryList(): ReactElement {
         buttons: hasHome ? [{title: 'Share the list', icon: 'share', disabled: isEmpty, onPress: share}] : [],
     });
 
-    return hasHome ? <HomeList sections={sections} /> : <NeedsHome />;
+    return <Screen>{hasHome ? <HomeList sections={sections} /> : <NeedsHome />}</Screen>;
 }
 
 function HomeList({sections}: {sections: GrocerySections}): ReactElement {
@@ -67,7 +67,7 @@ function HomeList({sections}: {sections: GrocerySections}): ReactElement {
     };
 
     return (
-        <Screen>
+        <>
             <AddBox
                 ref={box}
                 text={text}
@@ -90,7 +90,7 @@ function HomeList({sections}: {sections: GrocerySections}): ReactElement {
                 </View>
                 {isTyping && <Suggestions text={text} onChoose={choice => add(text, choice)} />}
             </View>
-        </Screen>
+        </>
     );
 }
 

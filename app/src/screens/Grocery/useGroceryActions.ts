@@ -54,7 +54,9 @@ export function useGroceryActions(): GroceryActions {
 
         const add: GroceryActions['add'] = (text, choice) => {
             const index = selectItemIndex(getState());
-            const addition = choice ? additionOfChoice(rows(), index, choice, text) : additionOfText(rows(), index, text);
+            const addition = choice
+                ? additionOfChoice(rows(), index, choice, text)
+                : additionOfText(rows(), index, text);
             const {edits, names} = addition;
             if (names.length === 0) {
                 return addition;
