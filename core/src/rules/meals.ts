@@ -85,7 +85,7 @@ function seatMeal(draft: Draft, meal: PlannedMeal): void {
         seats.push(atPosition(mate, Math.max(mate.position, nextPosition(seats))));
     }
     // A slot whose numbers have run out counts from 0 again.
-    const fits = plannedMealSchema.shape.position.safeParse(nextPosition(seats)).success;
+    const fits = plannedMealSchema.shape.position.safeParse(nextPosition(seats) - 1).success;
     seats.forEach((seat, index) => draft.put('plannedMeals', fits ? seat : atPosition(seat, index)));
 }
 
