@@ -1,10 +1,111 @@
-import type {ReactElement} from 'react';
-import {EmptyCard, Screen} from '../../components';
+import {mealsIn, MEALS_PER_SLOT, placeOfMeal, type Meal, type MealPlace} from '@kitchen/core';
+import {useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {PullToRefresh, Screen} from '../../components';
+import {selectHome, selectToday, useAppDispatch, useAppSelector} from '../../store';
+import {sizes} from '../../styles';
+import {useNavigation, useToast, useTopBar} from '../../utils/navigation';
+import {NeedsHome} from '../Account/NeedsHome';
+import {addWeeksNeeds, moveMeal, removeMeal, repeatMeal} from './actions';
+import {DayPlan} from './DayPlan';
+import {MoveSheet, RepeatSheet} from './DaySheets';
+import {placeName} from './labels';
+import {chooseMealAction} from './menu';
+import {selectPlanDays, selectPlanRows} from './selectors';
 
-export function PlannerList(): ReactElement {
+function Plan(): ReactElement {
+    const dispatch = useAppDispatch();
+    const toast = useToast();
+    const {openModal} = useNavigation();
+    const rows = useAppSelector(selectPlanRows);
+    const days = useAppSelector(selectPlanDays);
+    const today = useAppSelector(selectToday);
+    const [sheet, setSheet] = useState<{kind: 'move' | 'repeat'; meal: Meal}>();
+    const closeSheet = (): void => setSheet(undefined);
+    const move = (meal: Meal, place: MealPlace): void => dispatch(moveMeal(meal, place, toast));
+    const swap = ({id, date, slot}: Meal): void => openModal('Planner/Pick', {date, slot, mealId: id});
+
+    function add({date, slot}: MealPlace): void {
+        if (mealsIn(rows, date, slot).length < MEALS_PER_SLOT) {
+            openModal('Planner/Pick', {date, slot});
+        } else {
+            toast(`${placeName({date, slot}, today)} is full. A slot holds at most ${MEALS_PER_SLOT} meals.`);
+        }
+    }
+
+    function open(meal: Meal): void {
+        if (meal.recipe.isPlaceholder) {
+            swap(meal);
+        } else {
+            void showMenu(meal);
+        }
+    }
+
+    async function showMenu(meal: Meal): Promise<void> {
+        const {date, slot, index} = placeOfMeal(rows, meal);
+        const actions = {
+            swap: () => swap(meal),
+            repeat: () => setSheet({kind: 'repeat', meal}),
+            move: () => setSheet({kind: 'move', meal}),
+            up: () => move(meal, {date, slot, index: index - 1}),
+            down: () => move(meal, {date, slot, index: index + 1}),
+            remove: () => dispatch(removeMeal(meal, toast)),
+        };
+        const action = await chooseMealAction(meal, index, mealsIn(rows, date, slot).length);
+        if (action) {
+            actions[action]();
+        }
+    }
+
     return (
-        <Screen>
-            <EmptyCard icon="calendar-month-outline" title="Nothing planned yet." />
-        </Screen>
+        <>
+            <ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={styles.days}>
+                {days.map(day => (
+                    <DayPlan
+                        key={day.date}
+                        day={day}
+                        today={today}
+                        onAdd={add}
+                        onOpen={open}
+                        onMenu={showMenu}
+                        onMove={move}
+                    />
+                ))}
+            </ScrollView>
+            {sheet?.kind === 'move' && (
+                <MoveSheet
+                    meal={sheet.meal}
+                    onClose={closeSheet}
+                    onChoose={place => {
+                        closeSheet();
+                        move(sheet.meal, place);
+                    }}
+                />
+            )}
+            {sheet?.kind === 'repeat' && (
+                <RepeatSheet
+                    meal={sheet.meal}
+                    onClose={closeSheet}
+                    onChoose={dates => {
+                        closeSheet();
+                        dispatch(repeatMeal(sheet.meal, dates, toast));
+                    }}
+                />
+            )}
+        </>
     );
 }
+
+export function PlannerList(): ReactElement {
+    const dispatch = useAppDispatch();
+    const toast = useToast();
+    const hasHome = useAppSelector(state => selectHome(state) !== undefined);
+    useTopBar({
+        title: 'Planner',
+        buttons: hasHome ? [{title: "Add week's needs", onPress: () => dispatch(addWeeksNeeds(toast))}] : [],
+    });
+    return <Screen>{hasHome ? <Plan /> : <NeedsHome />}</Screen>;
+}
+
+// The last slot can be scrolled clear of a toast.
+const styles = StyleSheet.create({days: {paddingBottom: sizes.row + sizes.gutter}});

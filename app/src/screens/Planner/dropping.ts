@@ -1,0 +1,34 @@
+import type {MealPlace, PlanDay} from '@kitchen/core';
+
+/** The height of each slot and each meal of one day, by slot name or meal id. */
+export type Heights = Map<string, number>;
+
+export type Drop = Required<MealPlace>;
+
+/** The space above a slot's first meal. */
+export const SLOT_PADDING = 3;
+
+/** Where a meal lands when dragged this far down. Undefined if that is where it already is. */
+export function dropFor({date, slots}: PlanDay, heights: Heights, mealId: string, distance: number): Drop | undefined {
+    const heightOf = (key: string): number => heights.get(key) ?? 0;
+    const middles = new Map<string, number>();
+    let top = 0;
+    const bands = slots.map(band => {
+        let mealTop = top + SLOT_PADDING;
+        for (const {id} of band.meals) {
+            middles.set(id, mealTop + heightOf(id) / 2);
+            mealTop += heightOf(id);
+        }
+        top += heightOf(band.slot);
+        return {...band, bottom: top};
+    });
+    const middleOf = (id: string): number => middles.get(id) ?? 0;
+    // Past either end of the day, the nearest slot takes it.
+    const y = Math.min(middleOf(mealId) + distance, top);
+    const band = bands.find(({bottom}) => y <= bottom);
+    if (!band) {
+        return undefined;
+    }
+    const index = band.meals.filter(({id}) => id !== mealId && middleOf(id) < y).length;
+    return band.meals[index]?.id === mealId ? undefined : {date, slot: band.slot, index};
+}
