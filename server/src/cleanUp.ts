@@ -1,0 +1,46 @@
+import {cleanUpHome} from '@kitchen/core';
+import type {Context} from './Context';
+import {WorkingSet} from './rows/WorkingSet';
+import {lockFeed, trimFeed} from './sync/feeds';
+import {DAY, isoTime} from './time';
+
+/** A phone that stays away for longer than this gets a full copy. */
+const KEEP_REMOVALS = 60 * DAY;
+
+/** Removes what has expired. Whichever process asks first each day does it, and the others return at once. */
+export async function cleanUp({database, now}: Pick<Context, 'database' | 'now'>, signal?: AbortSignal): Promise<void> {
+    const time = now();
+    const feeds = await database.write(async ({db}) => {
+        const claimed = await db
+            .updateTable('installation')
+            .set({cleanedAt: time})
+            .where('cleanedAt', '<=', time - DAY)
+            .returning('epoch')
+            .executeTakeFirst();
+        if (!claimed) {
+            return [];
+        }
+        for (const table of ['sessions', 'signInCodes', 'attempts'] as const) {
+            await db.deleteFrom(table).where('expiresAt', '<=', time).execute();
+        }
+        return db
+            .selectFrom('feeds')
+            .leftJoin('homes', 'homes.id', 'feeds.id')
+            .select(['feeds.id', 'homes.id as homeId'])
+            .execute();
+    });
+    for (const {id, homeId} of feeds) {
+        if (signal?.aborted) {
+            return;
+        }
+        await database.write(async transaction => {
+            await lockFeed(transaction, id);
+            if (homeId) {
+                const rows = new WorkingSet(transaction, homeId);
+                await rows.apply(draft => cleanUpHome(draft, homeId, isoTime(time)));
+                await rows.save(time);
+            }
+            await trimFeed(transaction, id, time - KEEP_REMOVALS);
+        });
+    }
+}

@@ -1,0 +1,84 @@
+import {
+    BatchMemory,
+    type ChangeResult,
+    type ChangesRequest,
+    isHomeTable,
+    type Outcome,
+    repeatResult,
+    runChange,
+    type SentChange,
+} from '@kitchen/core';
+import type {Caller} from '../auth/sessions';
+import type {Context} from '../Context';
+import type {Schema} from '../database/schema';
+import {isAmong, statement} from '../database/statement';
+import {type Workspace, writeAs} from '../rows/writeAs';
+import {isoTime} from '../time';
+
+const MAX_ROWS = {home: 200_000, user: 20_000};
+
+const selectReceipts = statement((db, {userId, ids}: {userId: string; ids: string[]}, dialect) =>
+    db
+        .selectFrom('receipts')
+        .select(['id', 'status', 'code', 'reason'])
+        .where('userId', '=', userId)
+        .where(isAmong('id', ids, dialect)),
+);
+
+const insertReceipt = statement((db, {userId, id, status, code, reason}: Schema['receipts']) =>
+    db.insertInto('receipts').values({userId, id, status, code, reason}),
+);
+
+/** Only inserts meet the limit, so a full home can still tick, edit and delete. */
+function withinLimits(sizes: Workspace['sizes'], {id, table, op}: SentChange, outcome: Outcome): Outcome {
+    const holder = isHomeTable(table) ? 'home' : 'user';
+    const added = outcome.writes.filter(({before}) => !before).length;
+    if (op === 'insert' && added > 0 && sizes[holder] + added > MAX_ROWS[holder]) {
+        const reason = `A ${holder} holds at most ${MAX_ROWS[holder]} rows. Delete something first`;
+        return {result: {id, status: 'refused', code: 'limit_reached', reason}, writes: []};
+    }
+    sizes[holder] += added;
+    return outcome;
+}
+
+/** Runs a batch in order. A change that has a receipt has already taken effect, and only gets its answer again. */
+export function applyChanges(
+    context: Context,
+    caller: Caller,
+    {homeId, changes}: ChangesRequest,
+): Promise<ChangeResult[]> {
+    const {userId} = caller;
+    return writeAs(context, caller, async ({transaction, rows, sizes}) => {
+        const author = {userId, homeId, now: isoTime(context.now())};
+        const stored = await selectReceipts(transaction, {userId, ids: changes.map(({id}) => id)});
+        const receipts = new Map<string, ChangeResult>(
+            stored.map(({id, status, code, reason}) => [
+                id,
+                {id, status, code: code ?? undefined, reason: reason ?? undefined},
+            ]),
+        );
+        const earlier = new BatchMemory();
+
+        const runOnce = async (change: SentChange): Promise<ChangeResult> => {
+            const receipt = receipts.get(change.id);
+            if (receipt) {
+                return rows.stored.run(() => repeatResult(rows.current, userId, change, receipt));
+            }
+            const outcome = await rows.stored.run(() => runChange(rows.current, author, change, earlier));
+            const {result, writes} = withinLimits(sizes, change, outcome);
+            const {id, status, code = null, reason = null} = result;
+            rows.current.include(writes);
+            receipts.set(id, result);
+            await insertReceipt(transaction, {userId, id, status, code, reason});
+            return result;
+        };
+
+        const results = [];
+        for (const change of changes) {
+            const result = await runOnce(change);
+            earlier.remember(change, result);
+            results.push(result);
+        }
+        return results;
+    });
+}
