@@ -1,9 +1,13 @@
 import {type ReactElement, useState} from 'react';
+import {Platform} from 'react-native';
 import {Button, ErrorText, Fields, TextField} from '../../components';
 import {requestCode, selectServer, useAppSelector} from '../../store';
 import type {Delivery} from './CodeStep';
 import {Heading} from './Heading';
 import {useCall} from './useCall';
+
+// A page may talk only to the server that it came from.
+const CAN_CHANGE_SERVER = Platform.OS !== 'web';
 
 interface Props {
     email: string;
@@ -63,7 +67,7 @@ export function EmailStep({email, onChangeEmail, onSent}: Props): ReactElement {
                 )}
                 {trouble && !asksForServer ? <ErrorText>{trouble}</ErrorText> : null}
                 <Button title={trouble ? 'Try again' : 'Send code'} busy={isBusy} onPress={send} />
-                {!asksForServer && (
+                {CAN_CHANGE_SERVER && !asksForServer && (
                     <Button kind="plain" title="Use another server" onPress={() => setAsksForServer(true)} />
                 )}
             </Fields>

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Button, ErrorText, Fields, Segments, TextField} from '../../components';
 import {callServer, selectUser, submit, useAppDispatch, useAppSelector} from '../../store';
 import {codeStyle} from './codeStyle';
-import {withoutInvitation} from './invitation';
+import {inviteCodeIn} from './invitation';
 import {useCall} from './useCall';
 
 export type HomePath = 'create' | 'join';
@@ -110,7 +110,7 @@ export function HomeForm({path, onChangePath, onDone}: Props): ReactElement {
                     autoCorrect={false}
                     style={codeStyle}
                     value={code}
-                    onChangeText={text => setCode(withoutInvitation(text))}
+                    onChangeText={text => setCode(inviteCodeIn(text))}
                 />
             )}
             {trouble ? <ErrorText>{trouble}</ErrorText> : null}
