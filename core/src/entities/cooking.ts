@@ -4,7 +4,9 @@ import {NOTE_LENGTH} from './food';
 
 export const SLOTS = ['breakfast', 'lunch', 'dinner', 'other'] as const;
 
-const SERVINGS_PROBLEM = 'Enter a whole number from 1 to 50';
+export const MAX_SERVINGS = 50;
+
+const SERVINGS_PROBLEM = `Enter a whole number from 1 to ${MAX_SERVINGS}`;
 
 export const ingredientSchema = z.object({
     id: idField,
@@ -25,7 +27,7 @@ export const recipeSchema = z.object({
     name: nameField(80),
     /** Changes with each new photo. */
     photoPath: z.string().nullable(),
-    servings: z.int(SERVINGS_PROBLEM).min(1, SERVINGS_PROBLEM).max(50, SERVINGS_PROBLEM).nullable(),
+    servings: z.int(SERVINGS_PROBLEM).min(1, SERVINGS_PROBLEM).max(MAX_SERVINGS, SERVINGS_PROBLEM).nullable(),
     steps: textField(20_000),
     notes: textField(10_000),
     ingredients: z.array(ingredientSchema),

@@ -1,7 +1,7 @@
 import type {Day} from '../dates';
 import type {Ingredient, KitchenEntry} from '../entities';
 import type {ItemChoice, ItemIndex} from '../items';
-import {readerOf, rowsWhere, type Tables} from '../rows';
+import {readerOf, type Tables} from '../rows';
 import {openLinesOf} from '../rules';
 import {itemOfIngredient} from './ingredientItems';
 import {areComparable, type Measured, sumIn, totalsOf} from './quantities';
@@ -61,11 +61,12 @@ export function checkIngredients<Line extends Wanted>(
 ): CheckedLine<Line>[] {
     const resolved = ingredients.map(line => ({line, ...itemOfIngredient(index, line.name)}));
     const byItem = groupByItem(resolved);
+    const reader = readerOf(rows);
     return resolved.map(({line, item, isOnTap}) => {
         const wanted = measuredAmong(byItem.get(item.id)?.map(each => each.line) ?? []);
-        const entries = rowsWhere(rows.kitchenEntries, 'catalogItemId', item.id).filter(
-            ({status, amount}) => status === 'in_stock' && amount !== 0,
-        );
+        const entries = reader
+            .where('kitchenEntries', 'catalogItemId', item.id)
+            .filter(({status, amount}) => status === 'in_stock' && amount !== 0);
         const fresh = entries.filter(({expiresAt}) => expiresAt === null || expiresAt >= today);
         const isStocked = !isOnTap && covers(entries, line, wanted);
         return {
@@ -74,7 +75,7 @@ export function checkIngredients<Line extends Wanted>(
             isOnTap,
             isInKitchen: isOnTap || isStocked,
             reliesOnExpired: isStocked && fresh.length < entries.length && !covers(fresh, line, wanted),
-            isListed: !isOnTap && openLinesOf(readerOf(rows), item.id).length > 0,
+            isListed: !isOnTap && openLinesOf(reader, item.id).length > 0,
             stock: totalsOf(amountsOf(entries)),
         };
     });

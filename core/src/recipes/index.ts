@@ -1,3 +1,6 @@
+export * from './book';
 export {type CheckedLine, checkIngredients} from './coverage';
+export * from './draft';
+export * from './edits';
 export * from './needs';
 export {scaleIngredients} from './quantities';

@@ -1,10 +1,74 @@
-import type {ReactElement} from 'react';
-import {EmptyCard, Screen} from '../../components';
+import {recipeBook, searchRecipes} from '@kitchen/core';
+import {FlashList} from '@shopify/flash-list';
+import {type ReactElement, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button, EmptyCard, PullToRefresh, Screen, SearchBox, Segments} from '../../components';
+import {selectHome, selectItemIndex, selectRows, selectUser, useAppSelector} from '../../store';
+import {sizes} from '../../styles';
+import {useNavigation, useTopBar} from '../../utils/navigation';
+import {LostEditStrips} from './parts/LostEditStrips';
+import {RecipeRow} from './parts/RecipeRow';
+
+const SEGMENTS = [
+    {value: 'mine', title: 'Mine'},
+    {value: 'home', title: 'Home'},
+] as const;
+
+const KEEP_AT_TOP = {disabled: true};
 
 export function RecipesList(): ReactElement {
+    const {openModal} = useNavigation();
+    const book = useAppSelector(state => recipeBook(selectRows(state).recipes));
+    const index = useAppSelector(selectItemIndex);
+    const userId = useAppSelector(state => selectUser(state)?.id);
+    const hasHome = useAppSelector(state => selectHome(state) !== undefined);
+    const [segment, setSegment] = useState<'mine' | 'home'>('mine');
+    const [query, setQuery] = useState('');
+    const showsHome = hasHome && segment === 'home';
+
+    const recipes = useMemo(() => {
+        const shelf = book.filter(recipe => (showsHome ? recipe.visibility === 'home' : recipe.ownerId === userId));
+        return searchRecipes(shelf, index, query);
+    }, [book, index, query, showsHome, userId]);
+
+    const create = (): void => openModal('Recipes/Edit');
+    useTopBar({title: 'Recipes', buttons: [{title: 'New recipe', icon: 'plus', onPress: create}]});
+
+    const empty = query.trim() ? (
+        <EmptyCard icon="magnify" title="No recipe matches." text="Try another name, or an ingredient." />
+    ) : (
+        <EmptyCard
+            icon="book-open-page-variant-outline"
+            title="Add your first recipe."
+            text={
+                showsHome
+                    ? 'Recipes appear here when someone at home shares one.'
+                    : 'A name is enough. Only you can see it until you share it.'
+            }>
+            <Button title="Write a recipe" onPress={create} />
+        </EmptyCard>
+    );
+
     return (
         <Screen>
-            <EmptyCard icon="book-open-page-variant-outline" title="Add your first recipe." />
+            <LostEditStrips />
+            {hasHome && (
+                <View style={styles.segments}>
+                    <Segments label="Whose recipes" options={SEGMENTS} value={segment} onChange={setSegment} />
+                </View>
+            )}
+            <SearchBox label="Search recipes" value={query} onChangeText={setQuery} />
+            <FlashList
+                data={recipes}
+                keyExtractor={recipe => recipe.id}
+                renderItem={({item}) => <RecipeRow recipe={item} namesOwner={showsHome} />}
+                ListEmptyComponent={empty}
+                maintainVisibleContentPosition={KEEP_AT_TOP}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={<PullToRefresh />}
+            />
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({segments: {paddingHorizontal: sizes.gutter, paddingTop: sizes.gap}});

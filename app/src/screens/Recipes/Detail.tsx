@@ -1,0 +1,140 @@
+import {MAX_SERVINGS, newId, privateCopyEdits, type Recipe, scaleIngredients, stepsOf} from '@kitchen/core';
+import {type ReactElement, useEffect, useState} from 'react';
+import {Button, EmptyCard, Fields, Form, Row, Screen, SectionHeader, Stepper, Text} from '../../components';
+import {selectRows, submit, useAppSelector} from '../../store';
+import {useIsVisible, useNavigation, useTopBar} from '../../utils/navigation';
+import {useScreenScope} from '../../utils/navigation/context';
+import {changeRecipe} from './parts/actions';
+import {isMine, sharedBy} from './parts/audience';
+import {IngredientsPanel} from './parts/IngredientsPanel';
+import {LostEditStrips} from './parts/LostEditStrips';
+import {Photo} from './parts/Photo';
+import {ShareSwitch} from './parts/ShareSwitch';
+import {usePhoto, usePhotoKeeper} from './parts/usePhoto';
+
+/** Past this the top bar cuts a name short on a small phone. */
+const TITLE_ROOM = 18;
+
+function Scaled({recipe: {servings: written, ingredients}}: {recipe: Recipe}): ReactElement {
+    const [chosen, setChosen] = useState<number>();
+    const servings = chosen ?? written ?? 1;
+    const stepper = (
+        <Stepper
+            label="Servings"
+            value={String(servings)}
+            onStep={direction => setChosen(servings + direction)}
+            canDecrease={servings > 1}
+            canIncrease={servings < MAX_SERVINGS}
+        />
+    );
+    return (
+        <>
+            {written !== null && (
+                <Row title="Servings" subtitle={servings !== written && `Written for ${written}`} control={stepper} />
+            )}
+            {ingredients.length > 0 && (
+                <IngredientsPanel ingredients={scaleIngredients(ingredients, written ? servings / written : 1)} />
+            )}
+        </>
+    );
+}
+
+function Passage({title, paragraphs}: {title: string; paragraphs: string[]}): ReactElement {
+    return (
+        <>
+            <SectionHeader title={title} />
+            <Fields>
+                {paragraphs.map((paragraph, place) => (
+                    <Text key={place} selectable>
+                        {paragraph}
+                    </Text>
+                ))}
+            </Fields>
+        </>
+    );
+}
+
+function Page({recipe, isOwn}: {recipe: Recipe; isOwn: boolean}): ReactElement {
+    const scope = useScreenScope();
+    const keeper = usePhotoKeeper();
+    const photo = usePhoto(recipe.id);
+    const owner = useAppSelector(state => sharedBy(state, recipe));
+
+    async function saveCopy(): Promise<void> {
+        const id = newId();
+        const {problem} = scope.store.dispatch(submit(privateCopyEdits(id, recipe)));
+        scope.toast(problem ?? 'Private copy saved under Mine');
+        const original = problem ? undefined : await keeper.read(recipe.id);
+        if (original) {
+            await keeper.write(id, original);
+        }
+    }
+
+    return (
+        <Form>
+            <Photo photo={photo} />
+            {recipe.name.length > TITLE_ROOM && (
+                <Fields>
+                    <Text variant="title">{recipe.name}</Text>
+                </Fields>
+            )}
+            {isOwn ? (
+                <ShareSwitch
+                    recipeId={recipe.id}
+                    isShared={recipe.visibility === 'home'}
+                    onChange={isOn => void changeRecipe(scope, recipe.id, {visibility: isOn ? 'home' : 'private'})}
+                />
+            ) : (
+                <Row icon="home-outline" title={owner} subtitle="Everyone at home can read and plan it" />
+            )}
+            <Scaled key={recipe.servings} recipe={recipe} />
+            {recipe.steps && <Passage title="Steps" paragraphs={stepsOf(recipe.steps)} />}
+            {recipe.notes && <Passage title="Notes" paragraphs={[recipe.notes]} />}
+            {!isOwn && !recipe.isPlaceholder && (
+                <Fields>
+                    <Button
+                        kind="secondary"
+                        icon="content-copy"
+                        title="Save a private copy"
+                        onPress={() => saveCopy().catch(() => scope.toast('The copy is saved without its photo'))}
+                    />
+                </Fields>
+            )}
+        </Form>
+    );
+}
+
+export function RecipeDetail({recipeId}: {recipeId: string}): ReactElement {
+    const {push, close} = useNavigation();
+    const recipe = useAppSelector(state => selectRows(state).recipes[recipeId]);
+    const isOwn = useAppSelector(state => recipe !== undefined && !recipe.isPlaceholder && isMine(state, recipe));
+    const [wasOwn] = useState(isOwn);
+    const isVisible = useIsVisible();
+
+    const edit = {title: 'Edit', onPress: () => push('Recipes/Edit', {recipeId})};
+    useTopBar({title: recipe?.name ?? 'Recipe', buttons: isOwn ? [edit] : []});
+
+    // Only its owner can have deleted it, and they need not be told.
+    const isDeleted = wasOwn && !recipe;
+    useEffect(() => {
+        if (isDeleted && isVisible) {
+            close();
+        }
+    }, [isDeleted, isVisible, close]);
+
+    return (
+        <Screen>
+            <LostEditStrips recipeId={recipeId} />
+            {recipe ? (
+                <Page recipe={recipe} isOwn={isOwn} />
+            ) : (
+                <EmptyCard
+                    icon="book-off-outline"
+                    title="This recipe is gone."
+                    text="Its owner deleted it or stopped sharing it.">
+                    <Button title="Go back" onPress={close} />
+                </EmptyCard>
+            )}
+        </Screen>
+    );
+}

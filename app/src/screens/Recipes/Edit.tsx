@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button, Fields, Form, Screen, SectionHeader, StatusStrip, TextField} from '../../components';
+import {sizes} from '../../styles';
+import {useLeaveGuard, useNavigation, useTopBar} from '../../utils/navigation';
+import {useScreenScope} from '../../utils/navigation/context';
+import {deleteRecipe} from './parts/actions';
+import {IngredientField} from './parts/IngredientField';
+import {PhotoField} from './parts/PhotoField';
+import {ShareSwitch} from './parts/ShareSwitch';
+import {type EditorProps, useEditor} from './parts/useEditor';
+import {usePhoto} from './parts/usePhoto';
+
+export function RecipeEdit(props: EditorProps): ReactElement {
+    const scope = useScreenScope();
+    const {close} = useNavigation();
+    const {opening, typed, problems, isDirty, change, typeIngredients, save} = useEditor(props);
+    const {id, recipe} = opening;
+    const {ingredients} = typed;
+    const savedPhoto = usePhoto(id);
+    const photo = typed.photo === undefined ? savedPhoto : (typed.photo ?? undefined);
+
+    useTopBar({title: recipe ? 'Edit recipe' : 'New recipe', buttons: [{title: 'Save', onPress: () => void save()}]});
+    useLeaveGuard(isDirty);
+
+    const bound = (field: 'name' | 'servings' | 'steps' | 'notes'): object => ({
+        value: typed[field],
+        error: problems[field],
+        onChangeText: (text: string) => change({[field]: text}),
+    });
+
+    async function remove(): Promise<void> {
+        if (await deleteRecipe(scope, id)) {
+            close();
+        }
+    }
+
+    return (
+        <Screen>
+            {props.mealId && !typed.isShared && (
+                <StatusStrip icon="calendar-outline" text="Share it with your home to put it in the planner." />
+            )}
+            <Form>
+                <Fields>
+                    <TextField label="Name" autoFocus={opening.typed.name === ''} {...bound('name')} />
+                </Fields>
+                <ShareSwitch recipeId={id} isShared={typed.isShared} onChange={isShared => change({isShared})} />
+                {ingredients.length > 0 && <SectionHeader title="Ingredients" detail={ingredients.length} />}
+                {ingredients.map(line => (
+                    <IngredientField
+                        key={line.id}
+                        line={line}
+                        problems={problems}
+                        onChange={edited =>
+                            change({ingredients: ingredients.map(each => (each === line ? edited : each))})
+                        }
+                        onRemove={() => change({ingredients: ingredients.filter(each => each !== line)})}
+                    />
+                ))}
+                <Fields>
+                    <TextField
+                        multiline
+                        label="Add ingredients"
+                        placeholder="200 g flour"
+                        hint="Press Return after each, or paste a whole list."
+                        autoCapitalize="none"
+                        value={typed.unread}
+                        error={problems.ingredients}
+                        onChangeText={typeIngredients}
+                        style={styles.lines}
+                    />
+                    <TextField label="Servings" inputMode="numeric" {...bound('servings')} />
+                    <TextField multiline label="Steps" placeholder="One step to a line" {...bound('steps')} />
+                    <TextField multiline label="Notes" {...bound('notes')} />
+                </Fields>
+                <PhotoField
+                    photo={photo}
+                    hasPhoto={Boolean(photo ?? (typed.photo !== null && recipe?.photoPath))}
+                    onChange={picked => change({photo: picked})}
+                />
+                {recipe && (
+                    <Button
+                        kind="plainDanger"
+                        icon="delete-outline"
+                        title="Delete recipe"
+                        onPress={() => void remove()}
+                    />
+                )}
+            </Form>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({lines: {minHeight: sizes.target}});

@@ -1,0 +1,54 @@
+import {checkIngredients, type Recipe} from '@kitchen/core';
+import type {ReactElement} from 'react';
+import {Icon, Row, Text} from '../../../components';
+import {type AppState, selectHome, selectItemIndex, selectRows, selectToday, useAppSelector} from '../../../store';
+import {useNavigation} from '../../../utils/navigation';
+import {isMine, isStillVisible, sharedBy} from './audience';
+import {Thumbnail} from './Photo';
+
+interface Props {
+    recipe: Recipe;
+    /** Says whose it is even when it is the user's own. */
+    namesOwner?: boolean;
+}
+
+function audienceOf(state: AppState, {recipe, namesOwner}: Props): string {
+    if (recipe.visibility === 'private') {
+        return isStillVisible(state, recipe.id) ? 'Shared until you reconnect' : 'Private';
+    }
+    return namesOwner || !isMine(state, recipe) ? sharedBy(state, recipe) : 'Shared';
+}
+
+function coverageOf(state: AppState, {ingredients}: Recipe): string {
+    if (ingredients.length === 0 || !selectHome(state)) {
+        return '';
+    }
+    const lines = checkIngredients(selectRows(state), selectItemIndex(state), ingredients, selectToday(state));
+    return ` · ${lines.filter(line => line.isInKitchen).length} of ${lines.length} in the kitchen`;
+}
+
+export function RecipeRow(props: Props): ReactElement {
+    const {recipe} = props;
+    const {push} = useNavigation();
+    const audience = useAppSelector(state => audienceOf(state, props));
+    const coverage = useAppSelector(state => coverageOf(state, recipe));
+    const isPrivate = audience === 'Private';
+    const color = isPrivate ? 'muted' : 'accent';
+    return (
+        <Row
+            chevron
+            title={recipe.name}
+            subtitle={
+                <>
+                    <Icon name={isPrivate ? 'lock-outline' : 'home-outline'} size={13} color={color} />{' '}
+                    <Text variant="detail" color={color}>
+                        {audience}
+                    </Text>
+                    {coverage}
+                </>
+            }
+            left={<Thumbnail recipeId={recipe.id} />}
+            onPress={() => push('Recipes/Detail', {recipeId: recipe.id})}
+        />
+    );
+}

@@ -1,0 +1,64 @@
+import {deleteRecipeEdit, readerOf, type RecipeFields, upcomingMealsOf, updateRecipeEdit} from '@kitchen/core';
+import {type AppState, selectRows, selectToday, submit} from '../../../store';
+import {confirm, type Services} from '../../../utils/navigation';
+import {isStillVisible, STILL_VISIBLE} from './audience';
+
+type Scope = Pick<Services, 'store' | 'toast'>;
+
+function plannedCount(state: AppState, recipeId: string): number {
+    return upcomingMealsOf(readerOf(selectRows(state)), recipeId, selectToday(state)).length;
+}
+
+const mealsUsingIt = (count: number): string =>
+    count === 1 ? '1 planned meal uses it.' : `${count} planned meals use it.`;
+
+/** Applies to the recipe as it is now, since it may have changed while a question was open. */
+function submitFor(
+    {store, toast}: Scope,
+    recipeId: string,
+    changes: Partial<RecipeFields> | 'delete',
+    removeMeals: boolean,
+): boolean {
+    const recipe = selectRows(store.getState()).recipes[recipeId];
+    if (!recipe) {
+        toast('This recipe has been deleted');
+        return false;
+    }
+    const removal = {today: selectToday(store.getState()), removeMeals};
+    const edit = changes === 'delete' ? deleteRecipeEdit(recipe, removal) : updateRecipeEdit(recipe, changes, removal);
+    const {problem} = store.dispatch(submit([edit]));
+    const isWithdrawal = changes === 'delete' || changes.visibility === 'private';
+    if (problem || (isWithdrawal && isStillVisible(store.getState(), recipeId))) {
+        toast(problem ?? STILL_VISIBLE);
+    }
+    return !problem;
+}
+
+/** Asks first when an unshare would take meals off the planner. Resolves to whether the changes were made. */
+export async function changeRecipe(scope: Scope, recipeId: string, changes: Partial<RecipeFields>): Promise<boolean> {
+    const state = scope.store.getState();
+    const count = changes.visibility === 'private' ? plannedCount(state, recipeId) : 0;
+    const isAgreed =
+        count === 0 ||
+        (await confirm({
+            title: `“${selectRows(state).recipes[recipeId]?.name}” is still shared`,
+            message: `${mealsUsingIt(count)} Only shared recipes can be planned.`,
+            confirm: count === 1 ? 'Remove it and unshare' : 'Remove them and unshare',
+            cancel: 'Keep sharing',
+            destructive: true,
+        }));
+    return isAgreed && submitFor(scope, recipeId, changes, count > 0);
+}
+
+export async function deleteRecipe(scope: Scope, recipeId: string): Promise<boolean> {
+    const state = scope.store.getState();
+    const count = plannedCount(state, recipeId);
+    const removeAndDelete = count === 1 ? 'Remove it and delete' : 'Remove them and delete';
+    const isAgreed = await confirm({
+        title: `Delete “${selectRows(state).recipes[recipeId]?.name}”?`,
+        message: `${count > 0 ? `${mealsUsingIt(count)} ` : ''}This cannot be undone.`,
+        confirm: count > 0 ? removeAndDelete : 'Delete',
+        destructive: true,
+    });
+    return isAgreed && submitFor(scope, recipeId, 'delete', count > 0);
+}

@@ -1,0 +1,153 @@
+import {type AppState, callServer, type Phone, selectIsOffline, selectRows, type Thunk} from '../../store';
+import type {DeviceStorage, Unsubscribe} from '../device/types';
+import {fetchedKey, isWanted, mayUpload, photoPrefix, recipeIdOf, waitingKey} from './keys';
+
+const RETRY_MS = 15_000;
+/** Waits in place of a photo when the recipe's photo is to be removed. */
+const REMOVAL = '';
+
+const download =
+    (recipeId: string): Thunk<Promise<string | undefined>> =>
+    (_dispatch, _getState, {session}) =>
+        session.api.getPhoto(recipeId).catch(() => undefined);
+
+/** A lapsed session, a rate limit or a fault on the server says nothing against the photo. */
+const isFinal = (status = 500): boolean => status < 500 && ![401, 408, 429].includes(status);
+
+/** Keeps recipe photos, as base64, on the device: those that wait to go up, and those fetched to be shown. */
+export class PhotoKeeper {
+    private readonly listeners = new Set<() => void>();
+    private readonly downloads = new Map<string, Promise<string | undefined>>();
+    private readonly revisions = new Map<string, number>();
+    private requestRound?: () => void;
+
+    constructor(
+        private readonly store: Phone['store'],
+        private readonly storage: DeviceStorage,
+    ) {}
+
+    subscribe = (listener: () => void): Unsubscribe => {
+        this.listeners.add(listener);
+        return () => void this.listeners.delete(listener);
+    };
+
+    /** Moves whenever this device changes the recipe's waiting photo. */
+    revisionOf(recipeId: string): number {
+        return this.revisions.get(recipeId) ?? 0;
+    }
+
+    /** The photo to show, if there is one and it can be had. */
+    async read(recipeId: string): Promise<string | undefined> {
+        const state = this.store.getState();
+        const [waiting, fetched] = [waitingKey(state, recipeId), fetchedKey(state, recipeId)];
+        const stored = await this.storage.getMany(fetched ? [waiting, fetched] : [waiting]);
+        const photo = stored[waiting] ?? (fetched && (stored[fetched] ?? (await this.fetchOnce(recipeId, fetched))));
+        return photo || undefined;
+    }
+
+    /** Null removes the photo. Rejects when the device has no room. */
+    async write(recipeId: string, photo: string | null): Promise<void> {
+        await this.storage.setMany({[waitingKey(this.store.getState(), recipeId)]: photo ?? REMOVAL});
+        this.announce(recipeId);
+        this.requestRound?.();
+    }
+
+    /** Uploads what waits, and drops the photos of recipes that have gone, until the returned function is called. */
+    run(notify: (text: string) => void): Unsubscribe {
+        let seen: unknown[] = [];
+        let uploads = Promise.resolve();
+        const round = (): void => {
+            // Storage that fails now is tried again in the next round. An upload must not delay a removal.
+            this.sweep().catch(() => undefined);
+            uploads = uploads.then(() => this.uploadAll(notify)).catch(() => undefined);
+        };
+        const onChange = (): void => {
+            const {data} = this.store.getState();
+            const now = [data.confirmed.recipes, data.lostEdits, data.queue.length === 0, this.isOffline];
+            if (now.some((value, place) => value !== seen[place])) {
+                seen = now;
+                round();
+            }
+        };
+        const unsubscribe = this.store.subscribe(onChange);
+        const timer = setInterval(round, RETRY_MS);
+        this.requestRound = round;
+        onChange();
+        return () => {
+            this.requestRound = undefined;
+            clearInterval(timer);
+            unsubscribe();
+        };
+    }
+
+    private get isOffline(): boolean {
+        return selectIsOffline(this.store.getState());
+    }
+
+    private announce(recipeId: string): void {
+        this.revisions.set(recipeId, this.revisionOf(recipeId) + 1);
+        this.listeners.forEach(listener => listener());
+    }
+
+    private fetchOnce(recipeId: string, key: string): Promise<string | undefined> {
+        const fetching = this.downloads.get(key) ?? this.fetch(recipeId, key).finally(() => this.downloads.delete(key));
+        this.downloads.set(key, fetching);
+        return fetching;
+    }
+
+    private async fetch(recipeId: string, key: string): Promise<string | undefined> {
+        const photo = this.isOffline ? undefined : await this.store.dispatch(download(recipeId));
+        // It may have been unshared, or the user signed out, while the photo was on its way.
+        if (!photo || fetchedKey(this.store.getState(), recipeId) !== key) {
+            return undefined;
+        }
+        // A full device can still show it.
+        await this.storage.setMany({[key]: photo}).catch(() => undefined);
+        return photo;
+    }
+
+    private async storedKeys(): Promise<{keys: string[]; state: AppState}> {
+        const keys = await this.storage.keys();
+        const state = this.store.getState();
+        // Until the rows have come, every recipe would seem to have gone.
+        return {keys: state.data.cursor ? keys.filter(key => key.startsWith(photoPrefix(state))) : [], state};
+    }
+
+    private async sweep(): Promise<void> {
+        const {keys, state} = await this.storedKeys();
+        const unwanted = keys.filter(key => !isWanted(state, key));
+        if (unwanted.length > 0) {
+            await this.storage.removeMany(unwanted);
+        }
+    }
+
+    private async uploadAll(notify: (text: string) => void): Promise<void> {
+        for (const key of (await this.storedKeys()).keys) {
+            if (this.requestRound && !this.isOffline && mayUpload(this.store.getState(), key)) {
+                await this.upload(key, notify);
+            }
+        }
+    }
+
+    private async upload(key: string, notify: (text: string) => void): Promise<void> {
+        const recipeId = recipeIdOf(key);
+        const revision = this.revisionOf(recipeId);
+        const photo = (await this.storage.getMany([key]))[key];
+        if (typeof photo !== 'string') {
+            return;
+        }
+        const result = await this.store.dispatch(
+            callServer(api => (photo === REMOVAL ? api.deletePhoto(recipeId) : api.putPhoto(recipeId, photo))),
+        );
+        const wasReplaced = revision !== this.revisionOf(recipeId);
+        if (wasReplaced || (result.problem !== undefined && !isFinal(result.status))) {
+            return;
+        }
+        await this.storage.removeMany([key]);
+        this.announce(recipeId);
+        const recipe = selectRows(this.store.getState()).recipes[recipeId];
+        if (result.problem && recipe) {
+            notify(`“${recipe.name}” is saved, but its new photo is not. ${result.problem}`);
+        }
+    }
+}

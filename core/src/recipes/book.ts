@@ -1,0 +1,49 @@
+import type {Recipe} from '../entities';
+import type {ItemIndex} from '../items';
+import {oncePer} from '../items/caching';
+import {fold, wordsOf} from '../items/words';
+import type {RowsById} from '../rows';
+import {itemOfIngredient} from './ingredientItems';
+
+const searchTextOf = oncePer(({name, ingredients}: Recipe) => ({
+    name: fold(name),
+    all: fold([name, ...ingredients.map(line => line.name)].join(' ')),
+}));
+
+/** Every recipe that the rows hold, by name. A placeholder belongs to its meal, and is left out. */
+export const recipeBook = oncePer((recipes: RowsById<'recipes'>): readonly Recipe[] =>
+    Object.values(recipes)
+        .filter(({isPlaceholder}) => !isPlaceholder)
+        .sort((a, b) => {
+            const [first, second] = [searchTextOf(a).name + ' ' + a.id, searchTextOf(b).name + ' ' + b.id];
+            return first < second ? -1 : 1;
+        }),
+);
+
+export function usesItem({ingredients}: Recipe, index: ItemIndex, catalogItemId: string): boolean {
+    return ingredients.some(({name}) => itemOfIngredient(index, name).item.id === catalogItemId);
+}
+
+/** Those named so come first, then those with such an ingredient, under any of its names. */
+export function searchRecipes(recipes: readonly Recipe[], index: ItemIndex, query: string): readonly Recipe[] {
+    const words = wordsOf(query);
+    if (words.length === 0) {
+        return recipes;
+    }
+    const item = index.match(query);
+    const holdsWords = (text: string): boolean => words.every(word => text.includes(word));
+    const isNamed = (recipe: Recipe): boolean => holdsWords(searchTextOf(recipe).name);
+    const isMadeWith = (recipe: Recipe): boolean =>
+        holdsWords(searchTextOf(recipe).all) || (item !== undefined && usesItem(recipe, index, item.id));
+    return [...recipes.filter(isNamed), ...recipes.filter(recipe => !isNamed(recipe) && isMadeWith(recipe))];
+}
+
+/** One step to a line, numbered unless the writer numbered them. */
+export function stepsOf(text: string): string[] {
+    const steps = text
+        .split(/[\r\n]+/)
+        .map(step => step.trim())
+        .filter(Boolean);
+    const hasOwnMarks = steps.some(step => /^(?:\d+[.):](?!\d)|step \d|[-*•] )/i.test(step));
+    return steps.length === 1 || hasOwnMarks ? steps : steps.map((step, place) => `${place + 1}. ${step}`);
+}

@@ -1,0 +1,64 @@
+import type {Day} from '../dates';
+import type {PlannedMeal, Recipe} from '../entities';
+import {newId} from '../ids';
+import type {Edit} from '../protocol';
+import {basisOf} from '../rules';
+import type {RecipeFields} from './draft';
+
+type FieldName = keyof RecipeFields;
+
+const TEXT_FIELDS = ['name', 'servings', 'steps', 'notes', 'ingredients'] as const;
+const FIELDS = [...TEXT_FIELDS, 'visibility'] as const;
+
+export interface MealRemoval {
+    today: Day;
+    /** The owner has agreed that the meals which use the recipe go too. */
+    removeMeals: boolean;
+}
+
+function textOf(fields: Partial<RecipeFields>, field: FieldName): string {
+    return JSON.stringify(
+        field === 'ingredients'
+            ? fields.ingredients?.map(({name, quantity, unit, note}) => [name, quantity, unit, note])
+            : fields[field],
+    );
+}
+
+/** Only these are sent, so that a save never undoes what the owner's other device did to the rest. */
+export function changedFields(before: Partial<RecipeFields>, after: RecipeFields): Partial<RecipeFields> {
+    const changed = FIELDS.filter(field => textOf(before, field) !== textOf(after, field));
+    return Object.fromEntries(changed.map(field => [field, after[field]]));
+}
+
+/** Whether these changes would replace text that was written elsewhere since the editor opened. */
+export function overwritesText(changes: Partial<RecipeFields>, opened: Recipe, current: Recipe): boolean {
+    return TEXT_FIELDS.some(
+        field => field in changes && ![opened, changes].some(seen => textOf(seen, field) === textOf(current, field)),
+    );
+}
+
+export function holdsText(payload: object): boolean {
+    return TEXT_FIELDS.some(field => field in payload);
+}
+
+/** With a meal, a shared recipe takes the place of that meal's placeholder. */
+export function newRecipeEdits(id: string, fields: RecipeFields, meal?: PlannedMeal): Edit[] {
+    const insert: Edit = {table: 'recipes', op: 'insert', payload: {id, ...fields}};
+    return meal && fields.visibility === 'home'
+        ? [insert, {table: 'plannedMeals', op: 'update', payload: {...basisOf(meal), recipeId: id}}]
+        : [insert];
+}
+
+export function privateCopyEdits(id: string, {name, servings, steps, notes, ingredients}: Recipe): Edit[] {
+    const lines = ingredients.map(line => ({...line, id: newId()}));
+    return newRecipeEdits(id, {name, servings, steps, notes, ingredients: lines, visibility: 'private'});
+}
+
+/** Text travels in one change with an unshare, so that the home never reads what was written as private. */
+export function updateRecipeEdit(recipe: Recipe, changes: Partial<RecipeFields>, removal?: MealRemoval): Edit {
+    return {table: 'recipes', op: 'update', payload: {...basisOf(recipe), ...changes, ...removal}};
+}
+
+export function deleteRecipeEdit(recipe: Recipe, removal: MealRemoval): Edit {
+    return {table: 'recipes', op: 'delete', payload: {...basisOf(recipe), ...removal}};
+}
