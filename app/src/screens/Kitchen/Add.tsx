@@ -1,0 +1,79 @@
+import {formatAmount, readStockLines, stockingEdits, type StockLine} from '@kitchen/core';
+import {type ReactElement, useMemo, useState} from 'react';
+import {Button, Fields, Form, Row, Screen, SectionHeader, TextField} from '../../components';
+import {selectItemIndex, useAppSelector} from '../../store';
+import {useLeaveGuard, useNavigation, useTopBar} from '../../utils/navigation';
+import {useKitchenActions} from './parts/useKitchenActions';
+
+const MAX_PREVIEW = 60;
+const FIELD_HEIGHT = {maxHeight: 220};
+
+export function KitchenAdd({startWith = ''}: {startWith?: string}): ReactElement {
+    const {close} = useNavigation();
+    const {perform} = useKitchenActions();
+    const index = useAppSelector(selectItemIndex);
+    const [text, setText] = useState(startWith);
+    const [calledFood, setCalledFood] = useState<string[]>([]);
+
+    const {lines, problem} = useMemo(() => readStockLines(text, index), [text, index]);
+    const isFood = ({item}: StockLine): boolean => item.isFood || calledFood.includes(item.id);
+    const food = lines.filter(isFood);
+    const notFood = lines.filter(line => !isFood(line));
+    const faulty = food.find(line => line.problem);
+    const error = problem ?? (faulty && `“${faulty.item.name.slice(0, 30)}”: ${faulty.problem}`);
+
+    function add(): void {
+        const subject = food.length === 1 ? food[0]?.item.name : `${food.length} items`;
+        const leftOut = notFood.length > 0 ? `. Left out ${notFood.length} non-food.` : '';
+        if (perform((rows, today) => stockingEdits(rows, food, today), `${subject} added to the kitchen${leftOut}`)) {
+            close();
+        }
+    }
+
+    useTopBar({
+        title: 'Add to kitchen',
+        buttons: [{title: 'Add', disabled: !!error || food.length === 0, onPress: add}],
+    });
+    useLeaveGuard(text.trim() !== startWith);
+
+    return (
+        <Screen>
+            <Form>
+                <Fields>
+                    <TextField
+                        label="What do you have?"
+                        hint="One item a line, or paste a whole list."
+                        placeholder={'12 eggs\n2 kg flour\nOlive oil'}
+                        multiline
+                        autoFocus
+                        value={text}
+                        onChangeText={setText}
+                        error={error}
+                        style={FIELD_HEIGHT}
+                    />
+                </Fields>
+                {notFood.length > 0 && <SectionHeader title="Not food, so left out" detail={notFood.length} />}
+                {notFood.slice(0, MAX_PREVIEW).map(({item}, place) => (
+                    <Row
+                        key={place}
+                        title={item.name}
+                        control={
+                            <Button
+                                compact
+                                kind="plain"
+                                title="It’s food"
+                                aria-label={`It’s food: ${item.name}`}
+                                onPress={() => setCalledFood([...calledFood, item.id])}
+                            />
+                        }
+                    />
+                ))}
+                {food.length > 0 && <SectionHeader title="Going into the kitchen" detail={food.length} />}
+                {food.slice(0, MAX_PREVIEW).map(({item, amount, unit}, place) => (
+                    <Row key={place} title={item.name} figure={formatAmount(amount, unit)} />
+                ))}
+                {food.length > MAX_PREVIEW && <Row color="muted" title={`and ${food.length - MAX_PREVIEW} more`} />}
+            </Form>
+        </Screen>
+    );
+}

@@ -1,0 +1,32 @@
+import {type Day, dayWithWeekday, expiryChoices, type NamedEntry} from '@kitchen/core';
+import type {ReactElement} from 'react';
+import {Row, Sheet} from '../../../components';
+import {DateField} from '../../../components/DateField';
+import {selectItemIndex, selectToday, useAppSelector} from '../../../store';
+import {useKitchenActions} from './useKitchenActions';
+
+export function ExpirySheet({named, onClose}: {named: NamedEntry; onClose: () => void}): ReactElement {
+    const {entry, name} = named;
+    const today = useAppSelector(selectToday);
+    const index = useAppSelector(selectItemIndex);
+    const {setExpiry} = useKitchenActions();
+
+    function pick(day: Day | null): void {
+        onClose();
+        setExpiry(named, day);
+    }
+
+    return (
+        <Sheet title={`Expiry of ${name}`} onClose={onClose}>
+            {expiryChoices(entry.boughtAt, index.keepingDays(name), today).map(({title, day}) => (
+                <Row key={title} title={title} value={dayWithWeekday(day, today)} onPress={() => pick(day)} />
+            ))}
+            <DateField label="Pick a date" value={entry.expiresAt} min={entry.boughtAt} onChange={pick}>
+                <Row icon="calendar-outline" color="accent" title="Pick a date" />
+            </DateField>
+            {entry.expiresAt && (
+                <Row icon="calendar-remove-outline" color="accent" title="No expiry date" onPress={() => pick(null)} />
+            )}
+        </Sheet>
+    );
+}

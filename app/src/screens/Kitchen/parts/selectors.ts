@@ -1,0 +1,38 @@
+import {dueForTidyUp, filterStock, kitchenStock, lostEntryChanges, type RowsById} from '@kitchen/core';
+import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
+import {type AppState, selectItemIndex, selectLostEdits, selectRows, selectToday} from '../../../store';
+
+const createSelector = createSelectorCreator({memoize: lruMemoize, argsMemoize: lruMemoize});
+
+const selectEntries = (state: AppState): RowsById<'kitchenEntries'> => selectRows(state).kitchenEntries;
+
+export const selectStock = createSelector(
+    [selectEntries, (state: AppState) => selectRows(state).catalogItems],
+    kitchenStock,
+);
+
+export const selectExpiringCount = createSelector(
+    [selectStock, selectToday],
+    ({inStock}, today) => filterStock(inStock, 'Expiring', today).length,
+);
+
+export const selectDueForTidyUp = createSelector(
+    [selectStock, selectItemIndex, selectToday],
+    ({inStock}, index, today) => dueForTidyUp(inStock, index, today),
+);
+
+export const selectHasReminders = createSelector([selectStock, selectToday], ({inStock}, today) =>
+    inStock.some(({entry}) => entry.remind && entry.expiresAt !== null && entry.expiresAt > today),
+);
+
+export const selectListedItemIds = createSelector(
+    [(state: AppState) => selectRows(state).groceryItems],
+    lines => new Set(Object.values(lines).flatMap(line => (line.status === 'open' ? line.catalogItemId : []))),
+);
+
+export const selectLostChanges = createSelector([selectLostEdits, selectEntries], (lost, entries) =>
+    lostEntryChanges(
+        lost.map(({change}) => change),
+        entries,
+    ),
+);

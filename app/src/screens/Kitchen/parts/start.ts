@@ -1,0 +1,37 @@
+import {selectTimeZoneOffset, selectToday} from '../../../store';
+import {type Services, setTabBadge, switchTab} from '../../../utils/navigation';
+import {updateReminders} from './reminders';
+import {selectExpiringCount, selectStock} from './selectors';
+
+/** Keeps the tab's count and the phone's reminders true, whichever tab is in front. */
+export function start(services: Services): () => void {
+    const {store, device} = services;
+    let shownCount = 0;
+    let plannedFor: unknown[] = [];
+
+    function follow(): void {
+        const state = store.getState();
+        const count = selectExpiringCount(state);
+        if (count !== shownCount) {
+            shownCount = count;
+            setTabBadge('Kitchen', count);
+        }
+        const inputs = [selectStock(state), selectToday(state), selectTimeZoneOffset(state)];
+        if (inputs.some((input, index) => input !== plannedFor[index])) {
+            plannedFor = inputs;
+            updateReminders(services);
+        }
+    }
+
+    follow();
+    const stops = [
+        store.subscribe(follow),
+        device.foreground.watch(isActive => isActive && updateReminders(services)),
+        device.reminders.onOpen(() => switchTab('Kitchen')),
+    ];
+    return () => {
+        stops.forEach(stop => stop());
+        // After a sign-out the kitchen is empty, and its reminders must go with it.
+        updateReminders(services);
+    };
+}
