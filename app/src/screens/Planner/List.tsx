@@ -16,7 +16,7 @@ import {selectPlanDays, selectPlanRows} from './selectors';
 function Plan(): ReactElement {
     const dispatch = useAppDispatch();
     const toast = useToast();
-    const {openModal} = useNavigation();
+    const {push, openModal} = useNavigation();
     const rows = useAppSelector(selectPlanRows);
     const days = useAppSelector(selectPlanDays);
     const today = useAppSelector(selectToday);
@@ -37,7 +37,7 @@ function Plan(): ReactElement {
         if (meal.recipe.isPlaceholder) {
             swap(meal);
         } else {
-            void showMenu(meal);
+            push('Recipes/Detail', {recipeId: meal.recipeId});
         }
     }
 
@@ -45,6 +45,7 @@ function Plan(): ReactElement {
         const {date, slot, index} = placeOfMeal(rows, meal);
         const actions = {
             swap: () => swap(meal),
+            turn: () => openModal('Recipes/Edit', {initialName: meal.recipe.name, mealId: meal.id}),
             repeat: () => setSheet({kind: 'repeat', meal}),
             move: () => setSheet({kind: 'move', meal}),
             up: () => move(meal, {date, slot, index: index - 1}),

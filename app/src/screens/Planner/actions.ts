@@ -7,6 +7,7 @@ import {
     removeMealEdit,
     repeatMealEdits,
     restoreMealEdit,
+    undoNeededEdits,
     type Day,
     type Edit,
     type Meal,
@@ -91,6 +92,11 @@ export function addWeeksNeeds(toast: ShowToast): Thunk<void> {
         const state = getState();
         const ingredients = plannedIngredients(selectPlanDays(state));
         const {edits, count} = neededEdits(selectRows(state), selectItemIndex(state), ingredients, selectToday(state));
-        toast(dispatch(submit(edits)).problem ?? `${count} added`);
+        const {problem} = dispatch(submit(edits));
+        if (problem || count === 0) {
+            toast(problem ?? '0 added');
+        } else {
+            toast(`${count} added`, {title: 'Undo', onPress: () => dispatch(submit(undoNeededEdits(edits)))});
+        }
     };
 }
