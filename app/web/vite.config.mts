@@ -1,3 +1,4 @@
+import {createRequire} from 'node:module';
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
@@ -21,7 +22,12 @@ export default defineConfig(({mode}) => {
             extensions,
             alias: [
                 // RNEUI asks for the entry that would bring in the whole icon font.
-                {find: /^@react-native-vector-icons\/material-design-icons$/, replacement: '$&/static'},
+                {
+                    find: /^@react-native-vector-icons\/material-design-icons$/,
+                    replacement: createRequire(import.meta.url).resolve(
+                        '@react-native-vector-icons/material-design-icons/static',
+                    ),
+                },
                 {find: /^react-native$/, replacement: 'react-native-web'},
                 {find: /^react-native-navigation$/, replacement: here('navigation/index.ts')},
                 {find: /^(.*\/assets\/icons\/\w+)\.png$/, replacement: '$1@3x.png'},
