@@ -8,15 +8,10 @@ await build({
     bundle: true,
     platform: 'node',
     target: 'node20',
-    format: 'esm',
     // Names stay, for readable stack traces.
     minifySyntax: true,
     minifyWhitespace: true,
     lineLimit: 200,
     external: ['better-sqlite3', 'sharp'],
-    // The CommonJS libraries in the bundle load Node's own modules with require.
-    banner: {
-        js: "import {createRequire as requireFrom} from 'node:module'; const require = requireFrom(import.meta.url);",
-    },
     logLevel: 'warning',
 });

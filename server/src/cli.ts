@@ -1,13 +1,13 @@
 #!/usr/bin/env node
 import {existsSync} from 'node:fs';
-import {fileURLToPath} from 'node:url';
+import {join} from 'node:path';
 import {parseArgs} from 'node:util';
 import {version} from '../../package.json';
 import {messageOf, SetupError} from './errors';
 import {readSettings} from './settings';
 
 // This file and its bundle are both two folders below the root.
-const WEB_ROOT = fileURLToPath(new URL('../../app/web/dist', import.meta.url));
+const WEB_ROOT = join(__dirname, '../../app/web/dist');
 
 const HELP = `Usage: shared-kitchen [command]
 
