@@ -1,3 +1,4 @@
+import {v5 as uuidV5} from 'uuid';
 import {MAX_QUANTITY, roundQuantity} from '../amounts';
 import {type FormerLine, type GroceryItem, NOTE_LENGTH} from '../entities';
 import type {Payload} from '../protocol';
@@ -7,6 +8,7 @@ import {type ChangeContext, homeOf, mustExist, Refusal, type Verdict} from './co
 import {FIRST_VERSION, isCurrent, revise} from './versions';
 
 const NOTE_SEPARATOR = '; ';
+const RESTORED_NAMESPACE = 'c2a9e7f4-3d58-4b61-a0c3-95e1f6d8b742';
 
 export function openLinesOf(rows: RowReader, catalogItemId: string): GroceryItem[] {
     return rows.where('groceryItems', 'catalogItemId', catalogItemId).filter(line => line.status === 'open');
@@ -51,14 +53,28 @@ export function placeLine(context: ChangeContext, line: GroceryItem): void {
         throw new Refusal('invalid', `quantity: The line would hold more than ${MAX_QUANTITY}`);
     }
     const note = joinNotes(twin.note, line.note);
-    draft.put('groceryItems', revise(twin, {quantity, note}, changeId));
+    // Both lines' histories count, so that an edit made on another outcome of this fold loses.
+    draft.put('groceryItems', revise({...twin, history: twin.history + line.history}, {quantity, note}, changeId));
     retire(context, line, {
         foldedInto: twin.id,
-        quantity: added,
+        // A line that has been changed is more than one add, so it cannot be taken back.
+        quantity: line.version === FIRST_VERSION.version ? added : null,
         noteBefore: twin.note,
         noteAfter: note,
         wasBlank: twin.quantity === null,
     });
+}
+
+/** A line comes back once, however many people undo deleting it, and not at all if its deletion lost a conflict. */
+function restoreLine(context: ChangeContext, deletedId: string, line: GroceryItem): void {
+    const {draft} = context;
+    const former = draft.get('formerLines', deletedId);
+    const markId = uuidV5(deletedId, RESTORED_NAMESPACE);
+    if (draft.get('formerLines', markId) || (lineHolding(draft, deletedId) && former?.quantity !== 0)) {
+        return;
+    }
+    retire(context, {...line, id: markId});
+    placeLine(context, {...line, addedBy: former?.addedBy ?? line.addedBy});
 }
 
 export function addLine(context: ChangeContext, payload: Payload<'groceryItems', 'insert'>): Verdict {
@@ -69,11 +85,7 @@ export function addLine(context: ChangeContext, payload: Payload<'groceryItems',
     if (isKnown || (unlessListed && openLinesOf(draft, catalogItemId).length > 0)) {
         return;
     }
-    // A line whose deletion lost a conflict is still there, and must not be counted again.
-    if (restores && lineHolding(draft, restores) && draft.get('formerLines', restores)?.quantity !== 0) {
-        return;
-    }
-    placeLine(context, {
+    const line: GroceryItem = {
         id,
         homeId: homeOf(context),
         catalogItemId,
@@ -81,13 +93,14 @@ export function addLine(context: ChangeContext, payload: Payload<'groceryItems',
         unit,
         note,
         status: 'open',
-        addedBy: (restores && draft.get('formerLines', restores)?.addedBy) || userId,
+        addedBy: userId,
         createdAt: now,
         boughtAt: null,
         boughtOn: null,
         tickId: null,
         ...FIRST_VERSION,
-    });
+    };
+    return restores ? restoreLine(context, restores, line) : placeLine(context, line);
 }
 
 export function editLine(context: ChangeContext, payload: Payload<'groceryItems', 'update'>): Verdict {
@@ -113,6 +126,9 @@ function takeBackAdd(context: ChangeContext, payload: Payload<'groceryItems', 'd
     if (line.status === 'bought' || (fold && added === 0)) {
         return;
     }
+    if (fold?.quantity === null || (left <= 0 && !isCurrent(payload, line))) {
+        return {standing: line};
+    }
     if (fold) {
         draft.put('formerLines', {...fold, quantity: 0});
     }
@@ -120,10 +136,8 @@ function takeBackAdd(context: ChangeContext, payload: Payload<'groceryItems', 'd
         const quantity = fold?.wasBlank && left === 1 ? null : left;
         const note = fold?.noteAfter === line.note ? fold.noteBefore : line.note;
         draft.put('groceryItems', revise(line, {quantity, note}, changeId));
-    } else if (isCurrent(payload, line)) {
-        retire(context, line);
     } else {
-        return {standing: line};
+        retire(context, line);
     }
 }
 

@@ -1,0 +1,147 @@
+import {expect, test} from 'vitest';
+import {callServer, selectHome, selectStage} from '../../src/store';
+import {HOUR, pass, SECOND, skip} from './support/clock';
+import {add, deleteLine, editLine, insert, tick, today, undoAdd, undoDelete, untick, update} from './support/edits';
+import {eachTestWithHome} from './support/household';
+import {RealServer} from './support/RealServer';
+
+const TOAST = 'Updated by another member';
+
+let mum, dad;
+eachTestWithHome(RealServer.start, (_server, ...phones) => ([mum, dad] = phones));
+
+/** Mum adds these, and then loses her signal. */
+async function offlineAfter(...adds) {
+    await mum.do(adds.flat());
+    await mum.setConnected(false);
+}
+
+async function reconnect() {
+    await mum.setConnected(true);
+    await dad.setConnected(true);
+    await pass(SECOND);
+    expect([mum.queue, dad.queue]).toEqual([[], []]);
+    expect([mum.rows.groceryItems, mum.rows.kitchenEntries]).toEqual([dad.rows.groceryItems, dad.rows.kitchenEntries]);
+}
+
+test('an edit of a deleted line is reported, and the tick and the add around it apply', async () => {
+    await offlineAfter(add('Milk'), add('Bread'));
+    await mum.do([...tick(mum.lineOf('Milk')), ...editLine(mum.lineOf('Bread'), {quantity: 2}), ...add('Rice')]);
+    await dad.do(deleteLine(dad.lineOf('Bread')));
+    await reconnect();
+    expect([dad.entries.length, dad.openLines]).toEqual([1, [dad.lineOf('Rice')]]);
+    expect(mum.notices).toEqual(['Your change to “Bread” was not saved. It has been deleted.']);
+});
+
+test('two people who tick Milk offline make one entry and get no toast', async () => {
+    await offlineAfter(add('Milk'));
+    await dad.setConnected(false);
+    await mum.do(tick(mum.lineOf('Milk')));
+    await dad.do(tick(dad.lineOf('Milk')));
+    await reconnect();
+    expect([mum.entries.length, mum.openLines, mum.notices, dad.notices]).toEqual([1, [], [], []]);
+});
+
+test('a tick that arrives an hour after a new note buys the line', async () => {
+    await offlineAfter(add('Milk'));
+    await mum.do(tick(mum.lineOf('Milk')));
+    await dad.do(editLine(dad.lineOf('Milk'), {note: 'Whole'}));
+    skip(HOUR);
+    await reconnect();
+    expect(Object.values(dad.rows.groceryItems)).toMatchObject([{status: 'bought', note: 'Whole'}]);
+    expect([dad.entries.length, mum.notices]).toEqual([1, []]);
+});
+
+test("two offline edits both lose to another member's one, with one toast", async () => {
+    await offlineAfter(add('Milk'));
+    await mum.do(editLine(mum.lineOf('Milk'), {quantity: 2}));
+    await mum.do(editLine(mum.lineOf('Milk'), {quantity: 3}));
+    await dad.do(editLine(dad.lineOf('Milk'), {quantity: 7}));
+    await reconnect();
+    expect([mum.lineOf('Milk').quantity, mum.notices]).toEqual([7, [TOAST]]);
+});
+
+test('nobody conflicts with their own earlier changes', async () => {
+    await offlineAfter(add('Milk'));
+    await mum.do(editLine(mum.lineOf('Milk'), {quantity: 2}));
+    await mum.do(add('Milk'));
+    await mum.do(editLine(mum.lineOf('Milk'), {note: 'Whole'}));
+    await mum.do(tick(mum.lineOf('Milk')));
+    await mum.do([update('kitchenEntries', mum.entries[0], {tracked: true})]);
+    await reconnect();
+    expect(dad.entries).toMatchObject([{amount: 3, tracked: true}]);
+    expect(mum.notices).toEqual([]);
+});
+
+test.each([
+    ['deleting', deleteLine],
+    ['undoing', line => undoAdd(line, line)],
+])('%s an offline add leaves the milk that another member added unseen', async (_how, takeOff) => {
+    await mum.setConnected(false);
+    await dad.do(add('Milk', {quantity: 3}));
+    await mum.do(add('Milk', {quantity: 1}));
+    await mum.do(takeOff(mum.lineOf('Milk')));
+    await reconnect();
+    expect(dad.openLines).toMatchObject([{quantity: 3}]);
+});
+
+test('a tick of a line that has grown gets the toast, and both purchases reach the kitchen', async () => {
+    await offlineAfter(add('Milk', {quantity: 1}));
+    const firstDay = today();
+    await mum.do(tick(mum.lineOf('Milk')));
+    await dad.do(editLine(dad.lineOf('Milk'), {quantity: 3}));
+    await reconnect();
+    expect(mum.notices).toEqual([TOAST]);
+    skip(72 * HOUR);
+    await dad.do(tick(dad.lineOf('Milk')));
+    expect(mum.entries).toMatchObject([
+        {amount: 1, boughtAt: firstDay},
+        {amount: 3, boughtAt: today()},
+    ]);
+});
+
+test('a line that two people delete and bring back is there once', async () => {
+    await offlineAfter(add('Milk', {quantity: 2}));
+    for (const phone of [mum, dad]) {
+        const milk = phone.lineOf('Milk');
+        await phone.do(deleteLine(milk));
+        await phone.do(undoDelete(milk));
+    }
+    await reconnect();
+    expect(dad.openLines).toMatchObject([{quantity: 2}]);
+});
+
+test('an edit after an untick does not overwrite a note that the untick folded in unseen', async () => {
+    await offlineAfter(add('Milk'));
+    const milk = mum.lineOf('Milk');
+    const tickId = await mum.do(tick(milk));
+    await mum.do(add('Milk'));
+    await mum.do(untick(milk, tickId));
+    await mum.do(editLine(mum.lineOf('Milk'), {note: 'Skimmed'}));
+    await dad.do(editLine(dad.lineOf('Milk'), {note: 'Whole'}));
+    await reconnect();
+    expect([dad.lineOf('Milk').note, mum.notices]).toEqual(['Whole', [TOAST]]);
+});
+
+test('work that waited three months still applies, on the day that it was done', async () => {
+    await offlineAfter(add('Milk'));
+    const day = today();
+    await mum.do([...tick(mum.lineOf('Milk')), ...add('Rice')]);
+    skip(90 * 24 * HOUR);
+    await reconnect();
+    expect([dad.entries[0].boughtAt, dad.openLines.length]).toEqual([day, 1]);
+});
+
+test('a member removed while offline is told, loses the home and keeps a recipe edit', async () => {
+    await dad.do([...add('Tahini'), insert('recipes', {name: 'Stew'})]);
+    await dad.setConnected(false);
+    await dad.do([...add('Rice'), ...add('Bread'), ...tick(dad.lineOf('Tahini'))]);
+    await dad.do([update('recipes', Object.values(dad.rows.recipes)[0], {name: 'Soup', visibility: 'home'})]);
+    await mum.run(callServer(api => api.removeMember(dad.userId)));
+    await dad.setConnected(true);
+    expect(dad.notices).toEqual(['You are no longer a member of “Our home”']);
+    expect([selectStage(dad.state), selectHome(dad.state), dad.queue]).toEqual(['needsHome', undefined, []]);
+    expect(Object.values(dad.rows.recipes)).toMatchObject([{name: 'Soup', visibility: 'private'}]);
+    expect(dad.storedText).not.toMatch(/Tahini|Rice|Our home/);
+    expect([mum.openLines.length, mum.entries]).toEqual([1, []]);
+});

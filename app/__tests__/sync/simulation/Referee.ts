@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import * as core from '@kitchen/core';
+import {MemoryRows} from '../support/MemoryRows';
+import {checkRows, CHECKS} from './promises';
+
+const HOME_CALLS = {
+    '/homes': (actor, _call, {home}) => core.createHome(actor, home.id, home.name),
+    '/homes/join': (actor, call) => core.joinHome(actor, call.body.code),
+    '/home/invites': (actor, _call, {invite}) => core.createInvite(actor, invite.code),
+    '/home/leave': actor => core.leaveHome(actor),
+    '/home/members/': (actor, call) => core.removeMember(actor, call.path.split('/').at(-1)),
+};
+
+/**
+ * Follows what reaches the server and plays each change once, alone, on rows of its own. That shows what every
+ * single change did, which is held to the promises. In the end the server must hold the same rows.
+ */
+export class Referee {
+    rows = new MemoryRows();
+    /** What people did, by change id. */
+    readonly made = new Map();
+    /** The status of each change that has arrived. */
+    readonly statuses = new Map();
+    /** The first broken promise. It is kept, since throwing it at a phone would only look like a network fault. */
+    broken;
+
+    private readonly users = new Map();
+    private readonly ledger = {entries: new Map(), deleters: new Map(), restored: new Set()};
+
+    hear(call, answer) {
+        try {
+            this.follow(call, answer);
+        } catch (error) {
+            this.broken ??= error;
+        }
+    }
+
+    private follow(call, {status, body}) {
+        const userId = this.users.get(call.token);
+        const homeCall = HOME_CALLS[call.path.replace(/[\da-f-]{36}$/, '')];
+        assert.ok(status < 500, `${call.path} answered ${status}`);
+        if (call.path === '/auth/verify') {
+            this.users.set(body.token, body.user.id);
+            this.rows = this.rows.with([{table: 'users', id: body.user.id, after: body.user}]);
+        } else if (call.path === '/changes') {
+            call.body.changes.forEach((change, index) => {
+                if (!this.statuses.has(change.id)) {
+                    this.play({userId, homeId: call.body.homeId, now: new Date().toISOString()}, change);
+                }
+                assert.equal(body.results[index].status, this.statuses.get(change.id), 'A change got the wrong status');
+            });
+        } else if (homeCall && status < 300) {
+            this.rows = this.rows.act(userId, actor => homeCall(actor, call, body)).rows;
+        }
+    }
+
+    private play(author, change) {
+        const before = this.rows.tablesFor(author.userId);
+        const {result, writes} = core.applyEdit(core.readerOf(before), author, change.id, change);
+        this.rows = this.rows.with(writes);
+        this.statuses.set(change.id, result.status);
+        const after = this.rows.tablesFor(author.userId);
+        const made = this.made.get(change.id);
+        if (core.isHomeTable(change.table) && this.rows.homeIdOf(author.userId) !== author.homeId) {
+            assert.deepEqual([result.status, writes], ['refused', []], 'A former member changed a home');
+        } else if (made) {
+            CHECKS[made.check]({...made, status: result.status, before, after, ledger: this.ledger});
+        }
+        checkRows(after);
+    }
+}

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+
+/*
+ * What each kind of change may do, stated without core's rules. A check gets the `payload`, the row that its author
+ * had `seen`, the `status`, the rows `before` and `after`, and a `ledger` that lasts for the history.
+ */
+
+/** What a person sees of a row, and so must have seen before replacing it. */
+const SHOWN = {
+    catalogItems: ['isFood'],
+    groceryItems: ['status', 'quantity', 'unit', 'note'],
+    kitchenEntries: ['status', 'amount', 'unit', 'tracked', 'expiresAt'],
+    recipes: ['name', 'notes', 'ingredients'],
+    plannedMeals: ['date', 'slot', 'recipeId'],
+};
+
+const shown = (table, row) => Object.fromEntries(SHOWN[table].map(field => [field, row[field]]));
+const hundredths = ({quantity}) => Math.round((quantity ?? 1) * 100);
+const openLines = rows => Object.values(rows.groceryItems).filter(({status}) => status === 'open');
+const listed = rows => openLines(rows).reduce((sum, line) => sum + hundredths(line), 0);
+const growth = ({before, after}) => listed(after) - listed(before);
+const entriesOnlyIn = (rows, other) => Object.values(rows.kitchenEntries).filter(({id}) => !other.kitchenEntries[id]);
+
+function overwritesOnlyWhatWasSeen({table, seen, status, before, after}) {
+    const row = before[table][seen.id];
+    if (row !== after[table][seen.id]) {
+        assert.equal(status, 'applied', 'A change that lost was written');
+        assert.deepEqual(shown(table, row), shown(table, seen), 'An edit overwrote one that it had not seen');
+    }
+}
+
+export const CHECKS = {
+    add(change) {
+        assert.equal(change.status, 'applied', 'An add did not apply');
+        assert.equal(growth(change), hundredths(change.payload), 'An add did not count exactly once');
+    },
+
+    addUnlessListed(change) {
+        const isListed = openLines(change.before).some(line => line.catalogItemId === change.payload.catalogItemId);
+        assert.equal(growth(change), isListed ? 0 : 100, 'An add from a recipe was lost or doubled');
+    },
+
+    undoAdd(change) {
+        const taken = -growth(change);
+        assert.ok(taken >= 0 && taken <= hundredths(change.seen.payload), 'Undoing an add took more than it added');
+    },
+
+    deleteLine(change) {
+        overwritesOnlyWhatWasSeen(change);
+        assert.ok(-growth(change) <= hundredths(change.seen), 'A delete removed what it had not seen');
+        if (growth(change) < 0) {
+            change.ledger.deleters.set(change.seen.id, change.id);
+        }
+    },
+
+    undoDelete(change) {
+        const {payload, seen, ledger} = change;
+        if (ledger.restored.has(payload.restores) || change.before.groceryItems[payload.restores]) {
+            assert.equal(growth(change), 0, 'Undoing a delete doubled a line');
+        } else if (ledger.deleters.get(payload.restores) === seen.id) {
+            assert.equal(growth(change), hundredths(payload), 'Undoing a delete brought nothing back');
+        }
+        if (growth(change) > 0) {
+            ledger.restored.add(payload.restores);
+        }
+    },
+
+    tick(change) {
+        const {id, payload, seen, status, before, after, ledger} = change;
+        const wasBought = before.groceryItems[seen.id]?.status === 'bought';
+        const purchase = JSON.stringify([seen.id, seen.version, seen.history, seen.quantity, seen.unit]);
+        const isStocked = Boolean(before.kitchenEntries[ledger.entries.get(purchase)]);
+        const isDue = after.catalogItems[seen.catalogItemId].isFood && !wasBought && !isStocked;
+        const made = entriesOnlyIn(after, before);
+        assert.deepEqual(
+            made.map(entry => [entry.tickId, entry.catalogItemId, entry.amount, entry.unit, entry.boughtAt]),
+            isDue ? [[id, seen.catalogItemId, seen.quantity, seen.unit, payload.boughtOn]] : [],
+            'A purchase did not make exactly one entry',
+        );
+        made.forEach(entry => ledger.entries.set(purchase, entry.id));
+        const bought = status === 'applied' && !wasBought ? hundredths(seen) : 0;
+        assert.equal(growth(change) + bought, 0, 'A tick bought what it had not seen');
+    },
+
+    untick(change) {
+        const {payload, before, after} = change;
+        const line = before.groceryItems[payload.id];
+        const stocked = Object.values(before.kitchenEntries).filter(({tickId}) => tickId === payload.tickId);
+        assert.deepEqual(entriesOnlyIn(before, after), stocked, 'An untick did not remove just its own entry');
+        assert.equal(growth(change), line?.tickId === payload.tickId ? hundredths(line) : 0, 'An untick miscounted');
+    },
+
+    edit: overwritesOnlyWhatWasSeen,
+
+    unshare({seen, status, after}) {
+        assert.notEqual(status, 'conflict', 'An unshare lost a conflict');
+        assert.ok(status === 'refused' || after.recipes[seen.id].visibility === 'private', 'An unshare did nothing');
+    },
+
+    insert({table, payload, status, after}) {
+        assert.equal(Boolean(after[table][payload.id]), status === 'applied', 'An insert was misreported');
+    },
+};
+
+/** What holds of a home's rows at every moment. */
+export function checkRows(rows) {
+    const lines = openLines(rows).map(({catalogItemId, unit}) => `${catalogItemId} ${unit}`);
+    assert.equal(new Set(lines).size, lines.length, 'Two open lines of one item and unit were not merged');
+    for (const {recipeId, homeId} of Object.values(rows.plannedMeals)) {
+        assert.equal(rows.recipes[recipeId]?.homeId, homeId, 'A meal has no shared recipe');
+    }
+}
