@@ -5,7 +5,7 @@ import {updateReference} from '../services/reference';
 import {Saver} from '../services/saved/Saver';
 import {Session} from '../services/Session';
 import {SyncLoop} from '../services/sync/SyncLoop';
-import {dataReducer} from './data';
+import {dataReducer, saveRetried} from './data';
 import {readClock, statusChanged, statusReducer} from './status';
 import type {AppDispatch, AppState, StateAccess} from './types';
 
@@ -41,6 +41,9 @@ export function createPhone(device: Device, fetchImpl: Fetch = fetch): Phone {
     function followClock(): void {
         clearTimeout(clockTimer);
         store.dispatch(statusChanged(readClock()));
+        if (store.getState().status.storageFailed) {
+            store.dispatch(saveRetried());
+        }
         clockTimer = setTimeout(followClock, MINUTE_MS - (Date.now() % MINUTE_MS));
     }
 

@@ -53,6 +53,8 @@ export const changesQueued = createAction<{queued: QueuedChange[]; writes: Write
 export const changesAdopted = createAction<QueuedChange[]>('data/changesAdopted');
 /** Rows and the changes that they settle arrive as one step, so nothing flicks back or counts twice. */
 export const synced = createAction<{pages: SyncPage[]; settledIds: string[]; lostEdits: LostEdit[]}>('data/synced');
+/** Marks the data as new, so that a save that failed is tried again. */
+export const saveRetried = createAction('data/saveRetried');
 export const dismissLostEdit = createAction<string>('data/dismissLostEdit');
 
 function withPage(tables: Tables, {reset, rows, removed}: SyncPage): Tables {
@@ -106,5 +108,5 @@ export function dataReducer(state: DataState = SIGNED_OUT, action: UnknownAction
     if (dismissLostEdit.match(action)) {
         return {...state, lostEdits: state.lostEdits.filter(({change}) => change.id !== action.payload)};
     }
-    return state;
+    return saveRetried.match(action) ? {...state} : state;
 }
