@@ -123,6 +123,15 @@ test('an edit after an untick does not overwrite a note that the untick folded i
     expect([dad.lineOf('Milk').note, mum.notices]).toEqual(['Whole', [TOAST]]);
 });
 
+test('deleting a line that another member has changed and folded takes nothing', async () => {
+    await offlineAfter(add('Milk'), add('Milk', {quantity: 1, unit: 'l'}));
+    const milk = mum.openLines.find(({unit}) => unit === null);
+    await mum.do(deleteLine(milk));
+    await dad.do(editLine(milk, {quantity: 3, unit: 'l'}));
+    await reconnect();
+    expect([dad.lineOf('Milk').quantity, mum.notices]).toEqual([4, [TOAST]]);
+});
+
 test('work that waited three months still applies, on the day that it was done', async () => {
     await offlineAfter(add('Milk'));
     const day = today();

@@ -1,11 +1,11 @@
 import {newId} from '@kitchen/core';
 import {afterEach, beforeEach, describe, expect, test} from 'vitest';
-import {finish, pass, SECOND, useSimulatedClock} from './support/clock';
+import {finish, pass, SECOND, simulateClock} from './support/clock';
 import {add, deleteLine, editLine, insert, tick, today, untick, update} from './support/edits';
 import {RealServer} from './support/RealServer';
 import {StandIn} from './support/StandIn';
 
-useSimulatedClock();
+simulateClock();
 
 const asChanges = edits => edits.map(edit => ({...edit, id: newId(), createdAt: new Date().toISOString()}));
 const statusesOf = ({body}) => body.results.map(({status}) => status);
@@ -58,7 +58,10 @@ describe.each([
         ['an owner who leaves', 409, () => mum.call('POST', '/home/leave', {})],
         ['a batch of 501', 422, () => mum.do(Array(501).fill(add('Milk')[0]))],
     ])('refuses %s with %i', async (_what, status, attempt) => {
-        expect(await attempt()).toEqual({status, body: {error: {code: expect.any(String), message: expect.any(String)}}});
+        expect(await attempt()).toEqual({
+            status,
+            body: {error: {code: expect.any(String), message: expect.any(String)}},
+        });
     });
 
     test('gives a full copy first, then only what changed, and removals by id', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {histories, playHistory} from './simulation/history';
-import {useSimulatedClock} from './support/clock';
+import {simulateClock} from './support/clock';
 import {RealServer} from './support/RealServer';
 
 const isLong = import.meta.env.MODE === 'long';
@@ -12,7 +12,7 @@ const firstSeed = Number(process.env.SEED ?? 1);
 const BATCH = 50;
 const seeds = Array.from({length: Math.ceil(total / BATCH)}, (_, index) => firstSeed + index);
 
-useSimulatedClock();
+simulateClock();
 
 test.each(seeds)(`${BATCH} histories keep every promise (seed %i)`, {timeout: 600_000}, async seed => {
     const server = await RealServer.start();

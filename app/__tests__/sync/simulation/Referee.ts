@@ -64,7 +64,11 @@ export class Referee {
         if (core.isHomeTable(change.table) && this.rows.homeIdOf(author.userId) !== author.homeId) {
             assert.deepEqual([result.status, writes], ['refused', []], 'A former member changed a home');
         } else if (made) {
-            CHECKS[made.check]({...made, status: result.status, before, after, ledger: this.ledger});
+            try {
+                CHECKS[made.check]({...made, status: result.status, before, after, ledger: this.ledger});
+            } catch (cause) {
+                throw new Error(`${cause.message}: ${JSON.stringify({made, writes})}`, {cause});
+            }
         }
         checkRows(after);
     }

@@ -49,12 +49,26 @@ const LIST = {
     add: [12, turn => turn.submit('add', edits.add(...goods(turn)))],
     addWithNote: [2, turn => turn.submit('add', edits.add(nth(ITEMS, turn.a), {note: `Note ${turn.count}`}))],
     addFromRecipe: [2, turn => turn.submit('addUnlessListed', edits.add(nth(ITEMS, turn.a), {unlessListed: true}))],
-    editNote: [3, onRow('groceryItems', isOpen, 'edit', (line, {count}) => edits.editLine(line, {note: `Edit ${count}`}))],
+    editNote: [
+        3,
+        onRow('groceryItems', isOpen, 'edit', (line, {count}) => edits.editLine(line, {note: `Edit ${count}`})),
+    ],
     editAmount: [4, onRow('groceryItems', isOpen, 'edit', (line, turn) => edits.editLine(line, goods(turn)[1]))],
     deleteLine: [4, onRow('groceryItems', isOpen, 'deleteLine', edits.deleteLine)],
     tick: [9, onRow('groceryItems', isOpen, 'tick', edits.tick)],
-    untick: [3, onRow('groceryItems', line => !isOpen(line), 'untick', line => edits.untick(line, line.tickId))],
-    undoTick: [2, onUndo('tick', 'untick', ({id, seen}, rows) => edits.untick(rows.get('groceryItems', seen.id) ?? seen, id))],
+    untick: [
+        3,
+        onRow(
+            'groceryItems',
+            line => !isOpen(line),
+            'untick',
+            line => edits.untick(line, line.tickId),
+        ),
+    ],
+    undoTick: [
+        2,
+        onUndo('tick', 'untick', ({id, seen}, rows) => edits.untick(rows.get('groceryItems', seen.id) ?? seen, id)),
+    ],
     undoAdd: [
         3,
         onUndo('add', 'undoAdd', ({payload}, rows) => {
@@ -65,17 +79,23 @@ const LIST = {
     undoDelete: [3, onUndo('deleteLine', 'undoDelete', ({seen}) => edits.undoDelete(seen))],
 };
 
-const onEntry = fields => onRow('kitchenEntries', any, 'edit', (entry, turn) => [update('kitchenEntries', entry, fields(turn))]);
+const onEntry = fields =>
+    onRow('kitchenEntries', any, 'edit', (entry, turn) => [update('kitchenEntries', entry, fields(turn))]);
 
 const KITCHEN = {
     trackEntry: [3, onEntry(({count}) => ({amount: count, tracked: true, expiresAt: addDays(today(), count)}))],
     useUp: [1, onEntry(() => ({status: 'used_up'}))],
     deleteEntry: [1, onRow('kitchenEntries', any, 'edit', entry => [remove('kitchenEntries', entry)])],
-    overrideFood: [1, onRow('catalogItems', any, 'edit', item => [update('catalogItems', item, {isFood: !item.isFood})])],
+    overrideFood: [
+        1,
+        onRow('catalogItems', any, 'edit', item => [update('catalogItems', item, {isFood: !item.isFood})]),
+    ],
 };
 
-const onRecipe = (check, fields) => onRow('recipes', isOwn, check, (recipe, turn) => [update('recipes', recipe, fields(turn, recipe))]);
-const onMeal = fields => onRow('plannedMeals', any, 'edit', (meal, turn) => [update('plannedMeals', meal, fields(turn))]);
+const onRecipe = (check, fields) =>
+    onRow('recipes', isOwn, check, (recipe, turn) => [update('recipes', recipe, fields(turn, recipe))]);
+const onMeal = fields =>
+    onRow('plannedMeals', any, 'edit', (meal, turn) => [update('plannedMeals', meal, fields(turn))]);
 const placeholder = ({count}) => ({placeholder: {id: newId(), name: `Takeout ${count}`}});
 const clearing = ({b}) => ({removeMeals: b % 2 === 0, today: today()});
 
@@ -84,15 +104,23 @@ const COOKING = {
         4,
         turn => {
             const visibility = nth(['private', 'home'], turn.a);
-            turn.submit('insert', [insert('recipes', {name: 'Stew', visibility, ...recipeText(turn, visibility === 'private')})]);
+            turn.submit('insert', [
+                insert('recipes', {name: 'Stew', visibility, ...recipeText(turn, visibility === 'private')}),
+            ]);
         },
     ],
     editRecipe: [3, onRecipe('edit', (turn, recipe) => recipeText(turn, recipe.visibility === 'private'))],
     share: [2, onRecipe('edit', turn => ({visibility: 'home', ...recipeText(turn, false)}))],
     unshare: [2, onRecipe('unshare', turn => ({visibility: 'private', ...clearing(turn)}))],
     deleteRecipe: [1, onRow('recipes', isOwn, 'edit', (recipe, turn) => [remove('recipes', recipe, clearing(turn))])],
-    planRecipe: [3, onRow('recipes', isShared, 'insert', ({id}, turn) => [insert('plannedMeals', {...place(turn), recipeId: id})])],
-    planPlaceholder: [2, turn => turn.submit('insert', [insert('plannedMeals', {...place(turn), ...placeholder(turn)})])],
+    planRecipe: [
+        3,
+        onRow('recipes', isShared, 'insert', ({id}, turn) => [insert('plannedMeals', {...place(turn), recipeId: id})]),
+    ],
+    planPlaceholder: [
+        2,
+        turn => turn.submit('insert', [insert('plannedMeals', {...place(turn), ...placeholder(turn)})]),
+    ],
     moveMeal: [2, onMeal(turn => ({...place(turn), position: turn.b % 3}))],
     renameMeal: [1, onMeal(placeholder)],
     deleteMeal: [1, onRow('plannedMeals', any, 'edit', meal => [remove('plannedMeals', meal)])],

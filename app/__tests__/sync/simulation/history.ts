@@ -81,7 +81,9 @@ async function rowsOnServer(server, token) {
 }
 
 async function checkOutcome(server, referee, phones) {
-    assert.ifError(referee.broken);
+    if (referee.broken) {
+        throw referee.broken;
+    }
     for (const id of referee.made.keys()) {
         assert.ok(referee.statuses.has(id), 'A change never reached the server');
     }

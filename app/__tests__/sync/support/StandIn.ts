@@ -15,10 +15,14 @@ function parse(schema, body) {
 
 /** The calls that are one rule each. `name` is the last part of a path that ends in `*`. */
 const RULE_CALLS = {
-    'POST /homes': (actor, body) => ({home: core.createHome(actor, randomUUID(), parse(REQUESTS.createHome, body).name)}),
+    'POST /homes': (actor, body) => ({
+        home: core.createHome(actor, randomUUID(), parse(REQUESTS.createHome, body).name),
+    }),
     'POST /homes/join': (actor, body) => ({home: core.joinHome(actor, parse(REQUESTS.joinHome, body).code)}),
     'POST /home/leave': actor => core.leaveHome(actor),
-    'POST /home/transfer': (actor, body) => ({home: core.transferHome(actor, parse(REQUESTS.transferHome, body).userId)}),
+    'POST /home/transfer': (actor, body) => ({
+        home: core.transferHome(actor, parse(REQUESTS.transferHome, body).userId),
+    }),
     'DELETE /home': actor => core.deleteHome(actor),
     'POST /home/invites': actor => ({invite: core.createInvite(actor, core.newInviteCode(randomInt))}),
     'DELETE /home/invites/*': (actor, _body, name) => ({invite: core.revokeInvite(actor, name)}),

@@ -80,7 +80,10 @@ export class TestPhone {
             });
         const {storage} = this.device;
         const app = createPhone(
-            {...this.device, storage: {...storage, setMany: mortal(storage.setMany), removeMany: mortal(storage.removeMany)}},
+            {
+                ...this.device,
+                storage: {...storage, setMany: mortal(storage.setMany), removeMany: mortal(storage.removeMany)},
+            },
             fetchThrough(whileAlive(call => this.carry(call))),
         );
         app.onNotice(text => this.notices.push(text));

@@ -11,7 +11,7 @@ const QUIET_TURNS = 3;
 let running = 0;
 let quietTurns = 0;
 
-export function useSimulatedClock() {
+export function simulateClock() {
     beforeEach(() => void vi.useFakeTimers({now: START, toFake: ['setTimeout', 'clearTimeout', 'Date']}));
     afterEach(() => void vi.useRealTimers());
 }

@@ -1,6 +1,6 @@
 import {afterEach, beforeEach} from 'vitest';
 import {callServer} from '../../../src/store';
-import {useSimulatedClock} from './clock';
+import {simulateClock} from './clock';
 import {TestPhone} from './TestPhone';
 
 export const MUM = 'mum@example.com';
@@ -30,7 +30,7 @@ export async function household(server, emails) {
 /** Gives each test a new server with Mum's and Dad's phones in one home. */
 export function eachTestWithHome(startServer, receive) {
     let server, phones;
-    useSimulatedClock();
+    simulateClock();
     beforeEach(async () => {
         server = await startServer();
         phones = await household(server, [MUM, DAD]);
