@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Form, Screen, Text} from '../../components';
 import {selectUser, skipHomeSetup, useAppDispatch, useAppSelector} from '../../store';
 import {sizes} from '../../styles';
-import {switchTab} from '../../utils/navigation';
 import {Heading} from './Heading';
 import {HomeForm, type HomePath} from './HomeForm';
 import {useSignOut} from './useSignOut';
@@ -13,11 +12,6 @@ export function HomeSetup(): ReactElement {
     const email = useAppSelector(selectUser)?.email;
     const signOut = useSignOut();
     const [path, setPath] = useState<HomePath>('create');
-
-    async function skip(): Promise<void> {
-        await dispatch(skipHomeSetup());
-        switchTab('Recipes');
-    }
 
     return (
         <Screen>
@@ -29,7 +23,7 @@ export function HomeSetup(): ReactElement {
                 />
                 <HomeForm path={path} onChangePath={setPath} />
                 <View style={styles.footer}>
-                    <Button kind="plain" title="Not now" onPress={skip} />
+                    <Button kind="plain" title="Not now" onPress={() => dispatch(skipHomeSetup())} />
                     <View style={styles.account}>
                         <Text variant="detail" style={styles.email}>
                             Signed in as {email}

@@ -1,3 +1,5 @@
+import {selectHome, selectUser} from '../../store';
+import {type Services, switchTab} from '../../utils/navigation';
 import {AddHome} from './AddHome';
 import {HomeSetup} from './HomeSetup';
 import {SignIn} from './SignIn';
@@ -7,3 +9,11 @@ export const screens = {
     'Account/HomeSetup': () => HomeSetup,
     'Account/AddHome': () => AddHome,
 };
+
+/** Recipes is the one list that a solo user has, so the tabs open there. */
+export function start({store}: Services): () => void {
+    if (selectUser(store.getState()) && !selectHome(store.getState())) {
+        switchTab('Recipes');
+    }
+    return () => undefined;
+}
