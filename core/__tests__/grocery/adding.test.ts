@@ -1,0 +1,125 @@
+import {describe, expect, test} from 'vitest';
+import {additionOfChoice, grocerySuggestions, itemEdit, takeBackEdits, takeBackRounds, usualItems} from '../../src';
+import {groceryHome} from './home';
+
+const undo = (home, {edits}) => takeBackRounds(edits).forEach(adds => home.apply(takeBackEdits(home.rows, adds)));
+const offersFor = (home, name) => grocerySuggestions(home.rows, home.index(), name);
+const namesFor = (home, name) => offersFor(home, name).suggestions.map(({choice}) => choice.name);
+
+describe('adding', () => {
+    test('keeps different units apart and sums equal ones', () => {
+        const home = groceryHome();
+        ['Butter 2', 'Butter 250 g', 'Onion 1', 'onions 2'].forEach(text => home.add(text));
+        expect(home.list()).toEqual([expect.stringMatching(/^Onions? 3$/), 'Butter 2', 'Butter 250 g']);
+    });
+
+    test('starts afresh after a purchase', () => {
+        const home = groceryHome();
+        home.add('Milk 2 l');
+        home.tick('Milk');
+        home.add('Milk 1 l');
+        expect(home.list()).toEqual(['Milk 1 l']);
+    });
+
+    test('keeps the note of a line that is added again', () => {
+        const home = groceryHome();
+        home.add('Bread (gluten free)');
+        home.add('Bread');
+        expect(home.list()).toEqual(['Bread 2 (gluten free)']);
+    });
+
+    test.each([
+        ['Tomato', 'Tomatoes'],
+        ['Cookie', 'Cookies'],
+        ['Chilli', 'Chillies'],
+        ['Äpfel', ' äpfel '],
+        ['Zorblet', 'zorblets'],
+    ])('takes %s and %s as one item, typed or pasted', (first, second) => {
+        const [typed, pasted] = [groceryHome(), groceryHome()];
+        typed.add(first);
+        typed.add(second);
+        pasted.add(`${first}\n${second}`);
+        expect(typed.list()).toEqual([expect.stringMatching(/ 2$/)]);
+        expect(pasted.list()).toEqual(typed.list());
+    });
+
+    test('gives a chosen suggestion the typed amount', () => {
+        const home = groceryHome();
+        home.apply(additionOfChoice(home.rows, home.index(), home.index().resolve('flour'), '2 kg flo').edits);
+        expect(home.list()).toEqual(['Flour 2 kg']);
+    });
+
+    test('adds the good lines of a paste and hands back the rest, uncut', () => {
+        const home = groceryHome();
+        const long = 'z'.repeat(61);
+        const {rest, problem} = home.add(`- milk\n\n- ${long}\n• 2 kg flour`);
+        expect(home.list()).toEqual(['Milk', 'Flour 2 kg']);
+        expect([rest, problem]).toEqual([long, 'A name can have at most 60 characters. This one has 61.']);
+    });
+
+    test.each([
+        ['milk\n'.repeat(1001), 'Add at most 1000 items at a time.'],
+        ['m'.repeat(300_000), 'Add at most 1000 items at a time.'],
+        ['---', 'Type the name of the item.'],
+    ])('refuses text that it cannot add, and keeps it: %#', (text, problem) => {
+        expect(groceryHome().add(text)).toEqual({edits: [], names: [], rest: text, problem});
+    });
+});
+
+describe('undoing an add', () => {
+    test('takes back a whole paste, repeats included', () => {
+        const home = groceryHome();
+        home.add('Bread (sliced)');
+        undo(home, home.add('milk\n2 milk\nbread (white)\nmilk\nsoap'));
+        expect(home.list()).toEqual(['Bread (sliced)']);
+    });
+
+    test('leaves what another member added since', () => {
+        const home = groceryHome();
+        const addition = home.add('milk');
+        home.add('3 milk', home.dad);
+        undo(home, addition);
+        expect(home.list()).toEqual(['Milk 3']);
+    });
+});
+
+describe('suggestions', () => {
+    test.each(['Oat mylk', 'Soop'])('offer to create %s, and Return adds it as typed', name => {
+        const home = groceryHome();
+        home.add('Milk\nSoup');
+        expect(offersFor(home, name).canCreate).toBe(true);
+        expect(home.add(name).names).toEqual([name]);
+        expect(offersFor(home, name).canCreate).toBe(false);
+    });
+
+    test('say where an item already is', () => {
+        const home = groceryHome();
+        const hint = () => offersFor(home, 'flour').suggestions[0]!.hint;
+        expect(hint()).toBe('Food');
+        home.add('300 g flour');
+        expect(hint()).toBe('Already on the list');
+        home.tick('Flour', '2026-12-12');
+        expect(hint()).toBe('In the kitchen: 300 g, bought 12 Dec');
+    });
+
+    test('leave out a removed item until it is created again', () => {
+        const home = groceryHome();
+        home.add('Mlikk');
+        home.apply([itemEdit(offersFor(home, 'Mlikk').suggestions[0]!.custom!, {hidden: true})]);
+        expect(namesFor(home, 'Mlikk')).not.toContain('Mlikk');
+        expect(offersFor(home, 'Mlikk').canCreate).toBe(true);
+        home.add('Mlikk\nmlikk');
+        expect(namesFor(home, 'Mli')).toContain('Mlikk');
+    });
+
+    test('put the most bought first, and usual items leave out what is listed', () => {
+        const home = groceryHome();
+        for (const name of ['Bread', 'Milk', 'Mint', 'Mint']) {
+            home.add(name);
+            home.tick(name);
+        }
+        home.add('Bread');
+        expect(namesFor(home, 'mi').slice(0, 2)).toEqual(['Mint', 'Milk']);
+        expect(usualItems(home.rows).map(({name}) => name)).toEqual(['Mint', 'Milk']);
+    });
+});

@@ -1,0 +1,114 @@
+import {describe, expect, test} from 'vitest';
+import {
+    basisOf,
+    deleteLineEdit,
+    isPurchaseEdited,
+    itemEdit,
+    lineEdits,
+    listAsText,
+    overwritesUnseen,
+    readLineForm,
+    restoreLineEdit,
+    unstockEdits,
+    untickEdit,
+} from '../../src';
+import {groceryHome} from './home';
+
+describe('the list', () => {
+    test('runs by aisle within Food and Non-food, whatever the order of adding', () => {
+        const names = ['Apples', 'Bananas', 'Bread', 'Milk', 'Rice', 'Toilet paper', 'Dish soap'];
+        const home = groceryHome();
+        home.add([...names].reverse().join('\n'));
+        expect(home.list()).toEqual(names);
+        expect(home.sections().nonFood).toHaveLength(2);
+    });
+
+    test('shows today’s purchases, the latest first', () => {
+        const home = groceryHome();
+        home.add('Milk\nBread\nRice');
+        home.tick('Rice', '2027-01-05');
+        home.tick('Bread');
+        home.tick('Milk');
+        expect(home.sections().boughtToday.map(({item}) => item.name)).toEqual(['Milk', 'Bread']);
+        expect(home.sections('2027-01-07').boughtToday).toEqual([]);
+    });
+
+    test('is shared as text that pastes back as the same list', () => {
+        const [home, other] = [groceryHome(), groceryHome()];
+        home.add('1,5 l milk\n6 eggs (large)\n7up\n4 AA batteries');
+        const text = listAsText(home.sections());
+        expect(text).toMatch(/^Food:\n- .+\n\nNon-food:\n- 4 AA batteries$/s);
+        other.add(text);
+        expect(other.list()).toEqual(home.list());
+    });
+});
+
+describe('undoing', () => {
+    test('a tick restores quantity, note and adder, and removes the entry', () => {
+        const home = groceryHome();
+        home.add('6 eggs (large)', home.dad);
+        const {line} = home.find('Eggs');
+        const tickId = home.tick('Eggs');
+        expect(isPurchaseEdited(home.rows, tickId)).toBe(false);
+
+        const [entry] = Object.values(home.rows.kitchenEntries);
+        home.apply([{table: 'kitchenEntries', op: 'update', payload: {...basisOf(entry!), amount: 4}}]);
+        expect(isPurchaseEdited(home.rows, tickId)).toBe(true);
+
+        home.apply([untickEdit(line, tickId)]);
+        expect(home.find('Eggs').line).toMatchObject({quantity: 6, note: 'large', addedBy: home.dad});
+        expect(home.rows.kitchenEntries).toEqual({});
+    });
+
+    test('a delete restores the line with its adder', () => {
+        const home = groceryHome();
+        home.add('2 l milk (cold)', home.dad);
+        const {line} = home.find('Milk');
+        home.apply([deleteLineEdit(line)]);
+        expect(home.list()).toEqual([]);
+        home.apply([restoreLineEdit(line)]);
+        expect(home.find('Milk').line).toMatchObject({quantity: 2, unit: 'l', note: 'cold', addedBy: home.dad});
+    });
+});
+
+describe('editing', () => {
+    test('reads only the fields that were touched', () => {
+        expect(readLineForm({quantity: '1,5', unit: ' Litres '}).fields).toEqual({quantity: 1.5, unit: 'l'});
+        expect(readLineForm({quantity: '', note: ' '}).fields).toEqual({quantity: null, note: null});
+    });
+
+    test('has a message for each bad field', () => {
+        expect(readLineForm({quantity: '-1', unit: 'u'.repeat(11), note: 'n'.repeat(121)})).toEqual({
+            problems: {
+                quantity: 'An amount can’t be negative.',
+                unit: 'Use at most 10 characters',
+                note: 'Use at most 120 characters',
+            },
+        });
+    });
+
+    test('notices a change by another member only in a field that it would replace', () => {
+        const home = groceryHome();
+        home.add('Milk');
+        const seen = home.find('Milk').line;
+        home.add('Milk', home.dad);
+        const {line} = home.find('Milk');
+        expect(overwritesUnseen(seen, line, {quantity: 5})).toBe(true);
+        expect(overwritesUnseen(seen, line, {note: 'cold'})).toBe(false);
+        expect(lineEdits(line, {quantity: 2})).toEqual([]);
+        home.apply(lineEdits(line, {note: 'cold'}));
+        expect(home.list()).toEqual(['Milk 2 (cold)']);
+    });
+
+    test('the food override is remembered, and can empty the kitchen of the item', () => {
+        const home = groceryHome();
+        home.add('Vinegar');
+        const {item} = home.find('Vinegar');
+        home.tick('Vinegar');
+        home.apply([itemEdit(item, {isFood: false}), ...unstockEdits(home.rows, item.id)]);
+        home.add('vinegar');
+        expect(home.sections().nonFood).toHaveLength(1);
+        home.tick('Vinegar');
+        expect(home.rows.kitchenEntries).toEqual({});
+    });
+});
