@@ -122,3 +122,14 @@ test('a full home refuses inserts, and takes them again after a deletion', async
     await owner.send(remove('recipes', {id: recipe.payload.id, version: 1}));
     expect(await owner.send(addRecipe('Stew'))).toMatchObject([{status: 'applied'}]);
 });
+
+test.each([
+    ['groceryItems', 'catalogItemId'],
+    ['kitchenEntries', 'tickId'],
+    ['plannedMeals', 'date'],
+    ['plannedMeals', 'recipeId'],
+])('SQLite finds %s by %s without scanning the home', async (table, column) => {
+    const {sqlite} = (await startServer({DATABASE_URL: ''})).app.context.database;
+    const query = `explain query plan select * from ${table} where homeId = 'a' and ${column} = 'b'`;
+    expect(sqlite.prepare(query).get().detail).toContain(`${column}=?`);
+});

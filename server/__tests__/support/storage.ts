@@ -5,9 +5,9 @@ import {join} from 'node:path';
 import pg from 'pg';
 
 /** Set by `npm run test:postgres`, to run every server test on its throw-away cluster. */
-export const CLUSTER_URL = process.env.TEST_POSTGRES_URL;
+const CLUSTER_URL = process.env.TEST_POSTGRES_URL;
 
-export async function runOnCluster(sql) {
+async function runOnCluster(sql) {
     const client = new pg.Client(CLUSTER_URL);
     await client.connect();
     try {

@@ -2,6 +2,7 @@ import {
     BatchMemory,
     type ChangeResult,
     type ChangesRequest,
+    HOME_TABLES,
     isHomeTable,
     type Outcome,
     repeatResult,
@@ -12,6 +13,7 @@ import type {Caller} from '../auth/sessions';
 import type {Context} from '../Context';
 import type {Schema} from '../database/schema';
 import {isAmong, statement} from '../database/statement';
+import type {LoadedRows} from '../rows/LoadedRows';
 import {type Workspace, writeAs} from '../rows/writeAs';
 import {isoTime} from '../time';
 
@@ -41,6 +43,17 @@ function withinLimits(sizes: Workspace['sizes'], {id, table, op}: SentChange, ou
     return outcome;
 }
 
+/** Loads, a table at a time, the rows that the changes name. It only saves the rules from asking one by one. */
+async function prefetch(rows: LoadedRows, changes: SentChange[]): Promise<void> {
+    const idsIn = (table: string): string[] =>
+        changes.flatMap(change =>
+            change.table === table && typeof change.payload.id === 'string' ? change.payload.id : [],
+        );
+    for (const table of HOME_TABLES) {
+        await rows.load(table, idsIn(table === 'formerLines' ? 'groceryItems' : table));
+    }
+}
+
 /** Runs a batch in order. A change that has a receipt has already taken effect, and only gets its answer again. */
 export function applyChanges(
     context: Context,
@@ -57,6 +70,7 @@ export function applyChanges(
                 {id, status, code: code ?? undefined, reason: reason ?? undefined},
             ]),
         );
+        await prefetch(rows.stored, changes);
         const earlier = new BatchMemory();
 
         const runOnce = async (change: SentChange): Promise<ChangeResult> => {

@@ -62,12 +62,15 @@ const INDEXES = [
     ['sessions', 'userId'],
 ] as const;
 
-/** Tables whose rows are too large for SQLite to keep inside their primary key. */
-const LARGE_ROWS = ['recipes', 'photos'];
+/**
+ * Tables that SQLite keeps inside their primary key, which saves a page on every write. Not for those looked up by
+ * home and another column: its planner would then scan the whole home rather than use the index.
+ */
+const CLUSTERED = ['catalogItems', 'formerLines', 'ingredients', 'feeds', 'feedEntries', 'receipts'];
 
 export async function createTables({db, dialect}: Connection): Promise<void> {
     for (const [table, columns] of Object.entries(tablesFor(dialect === 'sqlite' ? 'blob' : 'bytea'))) {
-        const layout = dialect === 'sqlite' && !LARGE_ROWS.includes(table) ? 'without rowid' : '';
+        const layout = dialect === 'sqlite' && CLUSTERED.includes(table) ? 'without rowid' : '';
         await sql.raw(`create table "${table}" (${columns}) ${layout}`).execute(db);
     }
     for (const [table, ...columns] of INDEXES) {
