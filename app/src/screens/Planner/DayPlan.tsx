@@ -71,7 +71,7 @@ export function DayPlan({day, today, onAdd, onOpen, onMenu, onMove}: Props): Rea
                                 <View
                                     key={meal.id}
                                     onLayout={measure(meal.id)}
-                                    style={drag?.meal.id === meal.id && styles.lifted}>
+                                    style={drag?.meal.id === meal.id && styles.held}>
                                     {landsBefore === meal && <View style={[styles.marker, styles.above]} />}
                                     <MealCard
                                         meal={meal}
@@ -107,6 +107,7 @@ const useStyles = makeStyles(colors => ({
     meals: {marginRight: sizes.target, marginVertical: SLOT_PADDING, pointerEvents: 'box-none'},
     target: {backgroundColor: colors.section},
     lifted: {zIndex: 1},
+    held: {zIndex: 1, opacity: 0.8},
     marker: {position: 'absolute', left: 0, right: 0, height: 2, backgroundColor: colors.accent},
     above: {top: -1},
     below: {bottom: -1},

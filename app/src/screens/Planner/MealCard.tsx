@@ -86,6 +86,14 @@ const useStyles = makeStyles(colors => ({
         width: sizes.target,
         paddingLeft: HANDLE_REACH,
     },
-    body: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: sizes.target, paddingVertical: 8},
-    name: {flex: 1},
+    body: {
+        flex: 1,
+        minWidth: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        minHeight: sizes.target,
+        paddingVertical: 8,
+    },
+    name: {flex: 1, minWidth: 0},
 }));
