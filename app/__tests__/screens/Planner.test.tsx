@@ -1,0 +1,150 @@
+import {catalogItemIdOf, newId} from '@kitchen/core';
+import {inDays, mealSetup} from '../../../e2e/support/meals';
+import {dayName} from '../../src/screens/Planner/labels';
+import {withServer} from '../support/household';
+
+const {server, twoPhones} = withServer();
+
+async function planners() {
+    const {household, mum, dad} = await twoPhones();
+    await mum.openTab('Planner');
+    await dad.openTab('Planner');
+    return {mum, dad, setup: mealSetup(server(), household)};
+}
+
+async function typeMeal(phone, opener, name) {
+    await phone.press(opener);
+    await phone.type('Meal', name);
+    await phone.findByDisplayValue(name);
+    phone.fireEvent(phone.getByLabelText('Meal'), 'submitEditing');
+}
+
+async function fromMenu(phone, name, choice) {
+    await phone.press(new RegExp(`^Menu for ${name}, \\w+, Today`));
+    await phone.press(choice);
+}
+
+const expectMeals = (phone, place, names) =>
+    phone.waitFor(() => {
+        const meals = phone.within(phone.getByTestId(place)).queryAllByLabelText(/, (placeholder|recipe), /);
+        expect(meals.map(meal => meal.props.accessibilityLabel.split(',')[0])).toEqual(names);
+    });
+
+test('a recipe that one member shared can be planned by another, and a private one is not offered', async () => {
+    const {mum, dad, setup} = await planners();
+    await setup.addRecipe('Birthday cake', 'private');
+    await setup.addRecipe('Pancakes');
+    await dad.press('Add to Breakfast, Tomorrow');
+    await dad.press('Pancakes');
+    await mum.findByLabelText('Pancakes, recipe, Breakfast, Tomorrow');
+
+    await mum.press('Add to Lunch, Today');
+    await mum.findByText('Home recipes');
+    expect(mum.queryByText('Birthday cake')).toBeNull();
+});
+
+test('exactly ten days are shown, and the eleventh cannot be planned', async () => {
+    const {mum, setup} = await planners();
+    const days = await mum.findAllByTestId(/^day /);
+    expect(days.map(day => day.props.testID)).toEqual(Array.from({length: 10}, (_, n) => `day ${inDays(n)}`));
+    expect(mum.getAllByLabelText(/^Add to /)).toHaveLength(40);
+    expect(await setup.plan({name: 'Takeout'}, 'dinner', 10)).toMatchObject({status: 'refused'});
+});
+
+test('a typed name becomes a placeholder with no ingredients panel, which any member renames', async () => {
+    const {mum, dad} = await planners();
+    await typeMeal(mum, 'Add to Dinner, Today', 'Takeout');
+    await dad.press('Takeout, placeholder, Dinner, Today');
+    await dad.findByDisplayValue('Takeout');
+    expect(dad.queryByText('Ingredients')).toBeNull();
+    await dad.type('Meal', 'Pizza');
+    await dad.press("Rename to 'Pizza'");
+    await expectMeals(mum, 'Dinner, Today', ['Pizza']);
+
+    await mum.press('Add to Lunch, Tomorrow');
+    await mum.findByLabelText('Meal');
+    await mum.press('Pizza');
+    await expectMeals(dad, 'Lunch, Tomorrow', ['Pizza']);
+});
+
+test('a name that is too long stays in the box, with the reason', async () => {
+    const {mum} = await planners();
+    await typeMeal(mum, 'Add to Dinner, Today', 'a'.repeat(81));
+    await mum.findByText('Use at most 80 characters');
+    expect(mum.getByLabelText('Meal').props.value).toHaveLength(81);
+});
+
+test('the menu reorders, repeats, moves and removes, each with Undo', async () => {
+    const {mum, dad, setup} = await planners();
+    await setup.plan({name: 'Soup'});
+    await setup.plan({name: 'Salad'});
+    const later = dayName(inDays(9), inDays(0));
+
+    await fromMenu(mum, 'Salad', 'Move up');
+    await expectMeals(dad, 'Dinner, Today', ['Salad', 'Soup']);
+    await mum.press('Undo');
+    await expectMeals(dad, 'Dinner, Today', ['Soup', 'Salad']);
+
+    await fromMenu(mum, 'Soup', 'Repeat on…');
+    await mum.press(`Repeat on ${later}`);
+    await mum.findByRole('button', {name: 'Repeat', disabled: false});
+    await mum.press('Repeat');
+    await expectMeals(dad, `Dinner, ${later}`, ['Soup']);
+    await mum.press('Undo');
+    await expectMeals(dad, `Dinner, ${later}`, []);
+
+    await fromMenu(mum, 'Soup', 'Remove');
+    await expectMeals(dad, 'Dinner, Today', ['Salad']);
+    await mum.press('Undo');
+    await expectMeals(dad, 'Dinner, Today', ['Soup', 'Salad']);
+
+    await fromMenu(mum, 'Soup', 'Move to…');
+    await mum.press('Move to Dinner, Tomorrow');
+    await expectMeals(dad, 'Dinner, Tomorrow', ['Soup']);
+});
+
+test('a meal planned offline into a slot that has filled is refused by name', async () => {
+    const {mum, dad, setup} = await planners();
+    dad.device.setConnected(false);
+    await typeMeal(dad, 'Add to Dinner, Today', 'Tacos');
+    await dad.findByLabelText('Tacos, placeholder, Dinner, Today, pending');
+    for (const name of 'ABCDE') {
+        await setup.plan({name});
+    }
+    dad.device.setConnected(true);
+    await dad.findByText(/Tacos.*A slot holds at most 5 meals/);
+    await expectMeals(dad, 'Dinner, Today', [...'ABCDE']);
+    expect((await setup.rows()).recipes).toHaveLength(5);
+
+    await expectMeals(mum, 'Dinner, Today', [...'ABCDE']);
+    await mum.press('Add to Dinner, Today');
+    await mum.findByText(/Dinner, Today is full/);
+});
+
+test("the week's needs are totalled before the kitchen is asked, and added once from two phones", async () => {
+    const {mum, dad, setup} = await planners();
+    const eggs = catalogItemIdOf('Eggs');
+    await setup.send(
+        {table: 'catalogItems', op: 'insert', payload: {id: eggs, name: 'Eggs'}},
+        {
+            table: 'kitchenEntries',
+            op: 'insert',
+            payload: {id: newId(), catalogItemId: eggs, boughtAt: inDays(0), amount: 5},
+        },
+    );
+    await setup.plan(await setup.addRecipe('Omelette', 'home', [{name: 'eggs', quantity: 3}]));
+    await setup.plan(await setup.addRecipe('Quiche', 'home', [{name: 'Egg', quantity: 4}]), 'lunch', 3);
+    await setup.plan({name: 'Takeout'}, 'dinner', 9);
+    await Promise.all([mum.findByText('Takeout'), dad.findByText('Takeout')]);
+
+    dad.device.setConnected(false);
+    for (const phone of [dad, mum]) {
+        await phone.press("Add week's needs");
+        await phone.findByText('1 added');
+    }
+    await mum.press("Add week's needs");
+    await mum.findByText('0 added');
+    dad.device.setConnected(true);
+    await mum.waitFor(() => expect([mum, dad].flatMap(({store}) => store.getState().data.queue)).toEqual([]));
+    expect((await setup.rows()).groceryItems).toMatchObject([{catalogItemId: eggs, quantity: 7}]);
+});

@@ -1,0 +1,90 @@
+import {expect, openTab, test} from './support';
+import {mealSetup} from './support/meals';
+import {button, expectMeals, fromMenu} from './support/planner';
+
+const shareSwitch = page => page.getByRole('switch', {name: /^Share with home/});
+
+test('a placeholder turned into a recipe gives up its meal only when that is shared', async ({
+    server,
+    household,
+    mum,
+    dad,
+}) => {
+    const setup = mealSetup(server, household);
+    await setup.plan({name: 'Tacos'}, 'lunch');
+    await setup.plan({name: 'Curry'});
+    await openTab(mum, 'Planner');
+    await openTab(dad, 'Planner');
+
+    await fromMenu(dad, 'Tacos', 'Turn into a recipe');
+    await expect(dad.getByLabel('Name', {exact: true})).toHaveValue('Tacos');
+    await button(dad, 'Save').tap();
+    await fromMenu(dad, 'Curry', 'Turn into a recipe');
+    await shareSwitch(dad).tap();
+    await button(dad, 'Save').tap();
+
+    await expect(button(mum, 'Curry, recipe, Dinner, Today')).toBeVisible();
+    await expect(button(mum, 'Tacos, placeholder, Lunch, Today')).toBeVisible();
+    expect((await setup.rows()).recipes.map(({name}) => name).sort()).toEqual(['Curry', 'Tacos']);
+});
+
+test.describe('a recipe that is planned twice', () => {
+    test.beforeEach(async ({server, household, mum, dad}) => {
+        const setup = mealSetup(server, household);
+        const soup = await setup.addRecipe('Soup');
+        await setup.plan(soup);
+        await setup.plan(soup, 'lunch', 1);
+        await setup.plan({name: 'Bread'});
+        await openTab(mum, 'Planner');
+        await openTab(dad, 'Planner');
+        await button(mum, 'Soup, recipe, Dinner, Today').tap();
+    });
+
+    test('is unshared only with its meals', async ({mum, dad}) => {
+        await shareSwitch(mum).tap();
+        await expect(mum.getByText(/2 planned meals/)).toBeVisible();
+        await button(mum, 'Keep sharing').tap();
+        await expect(shareSwitch(mum)).toBeChecked();
+        await expectMeals(dad, 'Dinner, Today', ['Soup', 'Bread']);
+
+        await shareSwitch(mum).tap();
+        await button(mum, 'Remove them and unshare').tap();
+        await expectMeals(dad, 'Dinner, Today', ['Bread']);
+        await expectMeals(dad, 'Lunch, Tomorrow', []);
+        await expect(shareSwitch(mum)).not.toBeChecked();
+    });
+
+    test('is deleted while another member has it open', async ({mum, dad}) => {
+        await button(dad, 'Soup, recipe, Dinner, Today').tap();
+        await button(mum, 'Edit').tap();
+        await button(mum, 'Delete recipe').tap();
+        await expect(mum.getByText(/2 planned meals/)).toBeVisible();
+        await button(mum, 'Remove them and delete').tap();
+
+        await expect(dad.getByText(/is gone/)).toBeVisible();
+        await button(dad, 'Back').tap();
+        await expect(button(dad, 'Bread, placeholder, Dinner, Today')).toBeVisible();
+        await expectMeals(dad, 'Dinner, Today', ['Bread']);
+        await expectMeals(dad, 'Lunch, Tomorrow', []);
+    });
+});
+
+test('a meal planned offline with a recipe that was unshared meanwhile is refused by name', async ({
+    server,
+    household,
+    dad,
+}) => {
+    const setup = mealSetup(server, household);
+    const {recipeId} = await setup.addRecipe('Soup');
+    await openTab(dad, 'Planner');
+    await button(dad, 'Add to Dinner, Today').tap();
+    await expect(button(dad, 'Soup')).toBeVisible();
+    await dad.context().setOffline(true);
+    await button(dad, 'Soup').tap();
+    await expectMeals(dad, 'Dinner, Today', ['Soup']);
+    await setup.send({table: 'recipes', op: 'update', payload: {id: recipeId, version: 1, visibility: 'private'}});
+
+    await dad.context().setOffline(false);
+    await expect(dad.getByTestId('toast')).toHaveText(/Soup.*Only recipes shared with the home can be planned/);
+    await expectMeals(dad, 'Dinner, Today', []);
+});
