@@ -23,19 +23,19 @@ test('sign-in shows its errors, and a retry message when the server is too slow'
 test('two people set up a home from two browsers, and it outlasts a restart', async ({openPhone, server}) => {
     const mum = await openPhone('mum@example.com');
     await mum.getByLabel('Home name').fill('Our flat');
-    await mum.getByRole('button', {name: 'Create home'}).click();
+    await mum.getByRole('button', {name: 'Create'}).click();
     await openTab(mum, 'Settings');
     await mum.getByRole('button', {name: 'Invite someone'}).click();
     const code = await mum.getByTestId('invite-code').innerText();
 
     const dad = await openPhone('second@example.com');
     await dad.getByLabel('Your name').fill('Dad');
-    await dad.getByRole('radio', {name: 'I have a code'}).click();
+    await dad.getByRole('radio', {name: 'Join home'}).click();
     await dad.getByLabel('Invite code').fill('ZZZZZZZZ');
-    await dad.getByRole('button', {name: 'Join home'}).click();
+    await dad.getByRole('button', {name: 'Join'}).click();
     await expect(dad.getByRole('alert')).toHaveText('Code invalid or expired');
     await dad.getByLabel('Invite code').fill(` ${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase());
-    await dad.getByRole('button', {name: 'Join home'}).click();
+    await dad.getByRole('button', {name: 'Join'}).click();
     await expect(mum.getByText('Dad', {exact: true})).toBeVisible();
 
     await server.restart();

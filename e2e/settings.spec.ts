@@ -44,9 +44,9 @@ test('a removed member rejoins by a new code, takes over, and leaves by handing 
     await expect(mum.getByTestId('invite-code')).toHaveCount(0);
 
     await press(mum, 'Invite someone');
-    await dad.getByRole('radio', {name: 'I have a code'}).click();
+    await dad.getByRole('radio', {name: 'Join home'}).click();
     await dad.getByLabel('Invite code').fill(await mum.getByTestId('invite-code').innerText());
-    await press(dad, 'Join home');
+    await press(dad, 'Join');
     await openTab(dad, 'Settings');
     await press(mum, 'Manage member', 'Make owner', 'Transfer ownership');
 
@@ -73,7 +73,7 @@ test('signing out other devices, and this one with a change unsent', async ({mum
 });
 
 test("the owner's account is deleted, and the home carries on", async ({mum, dad}) => {
-    await mum.getByRole('tab', {name: 'Grocery'}).click();
+    await openTab(mum, 'Grocery');
     await mum.getByLabel('Add an item').fill('Milk');
     await mum.keyboard.press('Enter');
     await mum.getByLabel('Add an item').blur();

@@ -78,26 +78,26 @@ test('one creates a home, the other joins by its code, and both outlast a restar
     const mum = await signIn('first@example.com');
     await mum.findByDisplayValue('First');
     await mum.type('Your name', 'Mum');
-    await mum.press('Create home');
+    await mum.press('Create');
     await mum.findByText('Enter a name');
     await mum.type('Home name', 'x'.repeat(41));
-    await mum.press('Create home');
+    await mum.press('Create');
     await mum.findByText('Use at most 40 characters');
     await mum.type('Home name', ' Our flat ');
-    await mum.press('Create home');
+    await mum.press('Create');
     await mum.openTab('Settings');
     await mum.press('Invite someone');
     await mum.press(/^Share /);
 
     const dad = await signIn('dad@example.com');
-    await dad.press('I have a code');
+    await dad.press('Join home');
     for (const wrong of ['ABC', 'ZZZZ ZZZZ']) {
         await dad.type('Invite code', wrong);
-        await dad.press('Join home');
+        await dad.press('Join');
         await dad.findByText('Code invalid or expired');
     }
     await dad.type('Invite code', mum.device.inside.shared[0]!);
-    await dad.press('Join home');
+    await dad.press('Join');
     await dad.openTab('Settings');
     await mum.findByText('Dad');
 
@@ -112,7 +112,7 @@ test('one creates a home, the other joins by its code, and both outlast a restar
 test('a solo user lands on their recipes, and can make a home later, once online', async () => {
     const phone = await signIn('solo@example.com');
     await phone.press('Not now');
-    await phone.findByText('Mine');
+    await phone.findByText('Add your first recipe.');
     await phone.openTab('Grocery');
     await phone.press('Create home');
     await phone.type('Home name', 'Cottage');

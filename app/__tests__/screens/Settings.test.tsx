@@ -1,5 +1,6 @@
 import {basisOf, newId} from '@kitchen/core';
 import {inviteCodeIn} from '../../src/screens/Account/invitation';
+import {photoKeeperOf} from '../../src/services/photos';
 import {selectConfirmedRows, selectRows, selectWaitingCount, submit} from '../../src/store';
 import {withServer} from '../support/household';
 
@@ -153,6 +154,16 @@ test('offline, calls say so at once, and signing out warns of unsent changes and
     await mum.findByLabelText('Email');
     await mum.waitFor(() => expect(stored(mum)).not.toMatch(/Mama|Our flat|example\.com/));
     expect(mum.device.inside.token).toBeNull();
+});
+
+test('a photo that waits to go up counts as unsent', async () => {
+    const phone = await openPhone((await server().household()).mum);
+    const soup = await addRecipe(phone, 'Soup', 'private');
+    phone.device.setConnected(false);
+    await photoKeeperOf(phone).write(soup.id, 'AAAA');
+    await phone.openTab('Settings');
+    await phone.press('Sign out');
+    expect(await phone.findByText(/1 change has not been sent/)).toBeTruthy();
 });
 
 test('a lost phone is signed out from another', async () => {

@@ -9,11 +9,9 @@ import {useCall} from './useCall';
 export type HomePath = 'create' | 'join';
 
 const PATHS = [
-    {value: 'create', title: 'New home'},
-    {value: 'join', title: 'I have a code'},
+    {value: 'create', title: 'Create home'},
+    {value: 'join', title: 'Join home'},
 ] as const;
-
-const PATH_TITLES = {create: 'Create home', join: 'Join home'};
 
 interface Props {
     path: HomePath;
@@ -114,7 +112,7 @@ export function HomeForm({path, onChangePath, onDone}: Props): ReactElement {
                 />
             )}
             {trouble ? <ErrorText>{trouble}</ErrorText> : null}
-            <Button title={PATH_TITLES[path]} busy={isBusy} onPress={enter} />
+            <Button title={path === 'create' ? 'Create' : 'Join'} busy={isBusy} onPress={enter} />
         </Fields>
     );
 }

@@ -2,4 +2,4 @@ import type {TextStyle} from 'react-native';
 import {fonts} from '../../styles';
 
 /** Codes are read and copied one character at a time. */
-export const codeStyle: TextStyle = {fontFamily: fonts.semiBold, fontSize: 20, letterSpacing: 3};
+export const codeStyle: TextStyle = {fontFamily: fonts.semiBold, fontSize: 20, letterSpacing: 2};

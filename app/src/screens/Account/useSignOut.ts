@@ -1,5 +1,13 @@
-import {selectIsOffline, selectWaitingCount, signOut, useAppDispatch, useAppSelector} from '../../store';
+import {recipeIdOf, waitingKey} from '../../services/photos/keys';
+import {type AppState, selectIsOffline, selectLostEdits, selectWaitingCount, signOut} from '../../store';
 import {confirm} from '../../utils/navigation';
+import {useScreenScope} from '../../utils/navigation/context';
+
+/** Photos, and typing that lost a conflict, wait outside the queue. */
+function countUnsent(state: AppState, storedKeys: string[]): number {
+    const photos = storedKeys.filter(key => key === waitingKey(state, recipeIdOf(key)));
+    return selectWaitingCount(state) + selectLostEdits(state).length + photos.length;
+}
 
 function warning(waiting: number, isOffline: boolean): string | undefined {
     if (waiting === 1) {
@@ -13,12 +21,14 @@ function warning(waiting: number, isOffline: boolean): string | undefined {
 
 /** Asks first only when signing in again would not bring everything back. */
 export function useSignOut(): () => Promise<void> {
-    const dispatch = useAppDispatch();
-    const message = useAppSelector(state => warning(selectWaitingCount(state), selectIsOffline(state)));
+    const {store, device} = useScreenScope();
     return async () => {
+        // Broken storage must not keep anyone signed in.
+        const keys = await device.storage.keys().catch(() => []);
+        const message = warning(countUnsent(store.getState(), keys), selectIsOffline(store.getState()));
         const question = {title: 'Sign out?', confirm: 'Sign out anyway', cancel: 'Stay signed in', destructive: true};
         if (!message || (await confirm({...question, message}))) {
-            await dispatch(signOut());
+            await store.dispatch(signOut());
         }
     };
 }

@@ -60,6 +60,7 @@ export function Invites({home}: {home: Home}): ReactElement {
             {live.map(({code, expiresAt}) => (
                 <Row
                     key={code}
+                    icon="key-outline"
                     title={
                         <Text selectable testID="invite-code" style={codeStyle}>
                             {code}
