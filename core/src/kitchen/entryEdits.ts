@@ -1,10 +1,9 @@
 import type {Day} from '../dates';
 import type {KitchenEntry} from '../entities';
-import {addToListEdits} from '../grocery';
+import {addToListEdits, takeBackEdits} from '../grocery';
 import type {Edit, Payload} from '../protocol';
 import {readerOf, type Tables} from '../rows';
 import {basisOf} from '../rules';
-import {FIRST_VERSION} from '../rules/versions';
 
 export type EntryFields = Omit<Payload<'kitchenEntries', 'update'>, 'id' | 'version' | 'history'>;
 
@@ -63,8 +62,7 @@ export function undoKitchenEdits(edits: Edit[], before: Tables, now: Tables): Ed
     return edits.flatMap((edit): Edit[] => {
         const {id} = edit.payload;
         if (edit.table === 'groceryItems' && edit.op === 'insert') {
-            const basis = basisOf(now.groceryItems[id] ?? {id, ...FIRST_VERSION});
-            return [{table: 'groceryItems', op: 'delete', payload: {...basis, takeBack: edit.payload.quantity ?? 1}}];
+            return takeBackEdits(now, [edit.payload]);
         }
         const [was, entry] = [before.kitchenEntries[id], now.kitchenEntries[id]];
         if (edit.table !== 'kitchenEntries' || !entry) {

@@ -1,11 +1,10 @@
 import type {Day} from '../dates';
-import {catalogEdits} from '../grocery';
+import {catalogEdits, itemEdit} from '../grocery';
 import {newId} from '../ids';
 import type {ItemChoice, ItemIndex} from '../items';
 import type {Edit} from '../protocol';
 import {problemWithItem, readItemLines} from '../reading';
 import type {Tables} from '../rows';
-import {basisOf} from '../rules';
 
 const MAX_LINES = 500;
 const MAX_TEXT_LENGTH = 100_000;
@@ -37,9 +36,7 @@ export function stockingEdits(rows: Tables, lines: StockLine[], today: Day): Edi
     const items = new Map(lines.map(({item}) => [item.id, item]));
     const catalog = [...items.values()].flatMap((item): Edit[] => {
         const row = rows.catalogItems[item.id];
-        return row && !row.isFood
-            ? [{table: 'catalogItems', op: 'update', payload: {...basisOf(row), isFood: true}}]
-            : catalogEdits(rows, {...item, isFood: true});
+        return row && !row.isFood ? [itemEdit(row, {isFood: true})] : catalogEdits(rows, {...item, isFood: true});
     });
     const entries = lines.map(({item, amount, unit}): Edit => ({
         table: 'kitchenEntries',

@@ -26,6 +26,8 @@ export function KitchenAdd({startWith = ''}: {startWith?: string}): ReactElement
         const subject = food.length === 1 ? food[0]?.item.name : `${food.length} items`;
         const leftOut = notFood.length > 0 ? `. Left out ${notFood.length} non-food.` : '';
         if (perform((rows, today) => stockingEdits(rows, food, today), `${subject} added to the kitchen${leftOut}`)) {
+            // Emptied, so that a second tap while the screen slides away adds nothing.
+            setText('');
             close();
         }
     }
@@ -34,7 +36,7 @@ export function KitchenAdd({startWith = ''}: {startWith?: string}): ReactElement
         title: 'Add to kitchen',
         buttons: [{title: 'Add', disabled: !!error || food.length === 0, onPress: add}],
     });
-    useLeaveGuard(text.trim() !== startWith);
+    useLeaveGuard(lines.length > 0 ? text !== startWith : Boolean(problem));
 
     return (
         <Screen>

@@ -14,6 +14,7 @@ import {type ReactElement, useState} from 'react';
 import {ErrorText, Fields, Form, Row, Screen, SectionHeader, StatusStrip, Stepper} from '../../components';
 import {selectRows, selectToday, useAppSelector} from '../../store';
 import {confirm, useLeaveGuard, useNavigation, useTopBar} from '../../utils/navigation';
+import {RecipesUsing} from '../Recipes/RecipesUsing';
 import {ExpiryFields} from './parts/ExpiryFields';
 import {UnitSheet} from './parts/UnitSheet';
 import {useKitchenActions} from './parts/useKitchenActions';
@@ -38,6 +39,7 @@ export function EntryEdit({opened}: {opened: NamedEntry}): ReactElement {
     const dateProblem = problemWithDates(entry);
     const changed = fieldsThatDiffer(stored, touched);
     const isDirty = Boolean(amountProblem) || Object.keys(changed).length > 0;
+    const canSave = !isSaved && !amountProblem && !dateProblem;
     const news =
         live?.status === 'in_stock'
             ? entryFieldsInWords(live, changedMeanwhile(opened.entry, live), today)
@@ -74,9 +76,7 @@ export function EntryEdit({opened}: {opened: NamedEntry}): ReactElement {
 
     useTopBar({
         title: name,
-        buttons: [
-            {title: 'Save', disabled: isSaved || Boolean(amountProblem ?? dateProblem), onPress: () => void save()},
-        ],
+        buttons: [{title: 'Save', disabled: !canSave, onPress: () => canSave && void save()}],
     });
     useLeaveGuard(isDirty && !isSaved);
 
@@ -106,6 +106,7 @@ export function EntryEdit({opened}: {opened: NamedEntry}): ReactElement {
                 )}
                 <Row title="Unit" value={entry.unit ?? 'None'} chevron onPress={() => setPickingUnit(true)} />
                 <ExpiryFields entry={entry} name={name} problem={dateProblem} onChange={change} />
+                <RecipesUsing catalogItemId={entry.catalogItemId} />
             </Form>
             {isPickingUnit && (
                 <UnitSheet unit={entry.unit} onChange={unit => change({unit})} onClose={() => setPickingUnit(false)} />

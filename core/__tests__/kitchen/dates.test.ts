@@ -1,0 +1,108 @@
+import {afterEach, describe, expect, test, vi} from 'vitest';
+import {
+    addDays,
+    dayInPassing,
+    dayWithWeekday,
+    expiryBadge,
+    expiryChoices,
+    localDay,
+    planReminders,
+    reminderTime,
+    updateEntryEdits,
+} from '../../src';
+import {kitchenHome, TODAY} from './home';
+
+afterEach(() => vi.unstubAllEnvs());
+
+const ZONES = ['UTC', 'America/Los_Angeles', 'America/New_York', 'Pacific/Auckland', 'Asia/Kathmandu'];
+const colourOf = badge => badge && (badge.isExpired ? 'red' : 'amber');
+
+describe.each(ZONES)('in %s', zone => {
+    test('badges move on at local midnight', () => {
+        vi.stubEnv('TZ', zone);
+        const expiries = ['2027-03-12', '2027-03-13', '2027-03-16', '2027-03-17'];
+        const at = time => expiries.map(day => colourOf(expiryBadge(day, localDay(new Date(time).getTime()))));
+        expect(at('2027-03-13T23:59:59')).toEqual(['red', 'amber', 'amber', undefined]);
+        expect(at('2027-03-14T00:00:00')).toEqual(['red', 'red', 'amber', 'amber']);
+    });
+
+    test('12 March reads as 12 March', () => {
+        vi.stubEnv('TZ', zone);
+        expect(dayInPassing('2027-03-12', TODAY)).toBe('12 Mar');
+        expect(dayWithWeekday('2027-03-12', TODAY)).toBe('Fri 12 Mar');
+    });
+
+    test('a reminder is at 09:00 local on the day before, all year round', () => {
+        vi.stubEnv('TZ', zone);
+        for (let count = 0; count < 365; count++) {
+            const day = addDays(TODAY, count);
+            expect(reminderTime(addDays(day, 1))).toBe(new Date(`${day}T09:00:00`).getTime());
+        }
+    });
+});
+
+test('the reminder on the day that New York’s clocks go back is at 09:00 standard time', () => {
+    vi.stubEnv('TZ', 'America/New_York');
+    expect(new Date(reminderTime('2027-11-08')).toISOString()).toBe('2027-11-07T14:00:00.000Z');
+});
+
+test('a badge says it in words', () => {
+    const texts = [-1, 0, 1, 2, 3, 4].map(days => expiryBadge(addDays(TODAY, days), TODAY)?.text);
+    expect(texts).toEqual(['Expired', 'Today', 'Tomorrow', 'In 2 days', 'In 3 days', undefined]);
+    expect(expiryBadge(null, TODAY)).toBeUndefined();
+});
+
+test('a date shows its year when it could be mistaken', () => {
+    const days = [TODAY, '2027-01-05', '2026-12-28', '2026-01-07', '2028-01-07'];
+    expect(days.map(day => dayInPassing(day, TODAY))).toEqual([
+        'today',
+        'yesterday',
+        '28 Dec',
+        '7 Jan 2026',
+        '7 Jan 2028',
+    ]);
+});
+
+test('the typical time counts from the purchase, and is not offered once it has passed', () => {
+    expect(expiryChoices('2027-01-04', 21, TODAY)[0]).toEqual({title: 'Typical: 3 weeks', day: '2027-01-25'});
+    expect(expiryChoices(TODAY, 547, TODAY)[0].title).toBe('Typical: 18 months');
+    const titles = expiryChoices('2026-12-01', 21, TODAY).map(({title}) => title);
+    expect(titles).toEqual(['Tomorrow', '3 days', '1 week', '2 weeks', '1 month']);
+});
+
+describe('reminders', () => {
+    const now = new Date(`${TODAY}T12:00:00`).getTime();
+
+    test('100 entries over 40 dates make one reminder for each of the nearest 25', () => {
+        const home = kitchenHome();
+        for (let count = 99; count >= 0; count--) {
+            home.add(`“Jam ${count}”`, {remind: true, expiresAt: addDays(TODAY, 2 + (count % 40))});
+        }
+        const plan = planReminders(home.stock().inStock, now);
+        expect(plan.map(({at}) => localDay(at))).toEqual(Array.from({length: 25}, (_, day) => addDays(TODAY, day + 1)));
+        expect(plan[0]).toMatchObject({title: '3 items expire tomorrow', body: 'Jam 0, Jam 40, Jam 80'});
+    });
+
+    test('none is planned for what is undated, unasked, used up or past 09:00', () => {
+        const home = kitchenHome();
+        home.add('Rice', {remind: true});
+        home.add('Milk', {expiresAt: '2027-01-20'});
+        home.add('Eggs', {remind: true, expiresAt: '2027-01-20', status: 'used_up'});
+        home.add('Cream', {remind: true, expiresAt: '2027-01-07'});
+        expect(planReminders(home.stock().inStock, now)).toEqual([]);
+    });
+
+    test('an id changes with the words or the zone, and with nothing else', () => {
+        const home = kitchenHome();
+        const id = home.add('Milk', {remind: true, expiresAt: '2027-01-20'});
+        const planned = () => planReminders(home.stock().inStock, now)[0].id;
+        vi.stubEnv('TZ', 'UTC');
+        const first = planned();
+        home.apply(updateEntryEdits(home.rows(), id, {amount: 2}));
+        expect(planned()).toBe(first);
+        vi.stubEnv('TZ', 'Pacific/Auckland');
+        const moved = planned();
+        home.add('Eggs', {remind: true, expiresAt: '2027-01-20'});
+        expect(new Set([first, moved, planned()]).size).toBe(3);
+    });
+});
