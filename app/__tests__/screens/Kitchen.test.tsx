@@ -66,7 +66,7 @@ test('what expires tomorrow is amber and first, and the chips and the search nar
     );
     const first = mum.within(cards(mum)[0]);
     expect(first.getByText('Milk')).toBeTruthy();
-    expect(first.getByTestId('amber-badge')).toHaveTextContent('Tomorrow');
+    expect(mum.within(first.getByTestId('amber-badge')).getByText('Tomorrow')).toBeTruthy();
     for (const [chip, name] of [
         ['Expiring', 'Milk'],
         ['Tracked', 'Rice'],

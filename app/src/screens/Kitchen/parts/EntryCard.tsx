@@ -57,7 +57,8 @@ export function EntryCard({entry, name, actions, onPickExpiry}: Props): ReactEle
             ) : (
                 <View style={styles.words}>{words}</View>
             )}
-            <View style={styles.actions}>
+            {/* The list reuses rows. The key ends a press whose row has become another entry. */}
+            <View key={entry.id} style={styles.actions}>
                 {actions.map(action => (
                     <Button
                         key={action.title}
