@@ -3,7 +3,7 @@ import type {ItemIndex} from '../items';
 import {oncePer} from '../items/caching';
 import {fold, wordsOf} from '../items/words';
 import type {RowsById} from '../rows';
-import {itemOfIngredient} from './ingredientItems';
+import {itemOfIngredient, kindOf} from './ingredientItems';
 
 const searchTextOf = oncePer(({name, ingredients}: Recipe) => ({
     name: fold(name),
@@ -34,7 +34,9 @@ export function searchRecipes(recipes: readonly Recipe[], index: ItemIndex, quer
     const holdsWords = (text: string): boolean => words.every(word => text.includes(word));
     const isNamed = (recipe: Recipe): boolean => holdsWords(searchTextOf(recipe).name);
     const isMadeWith = (recipe: Recipe): boolean =>
-        holdsWords(searchTextOf(recipe).all) || (item !== undefined && usesItem(recipe, index, item.id));
+        holdsWords(searchTextOf(recipe).all) ||
+        (item !== undefined &&
+            recipe.ingredients.some(({name}) => kindOf(itemOfIngredient(index, name).item) === kindOf(item)));
     return [...recipes.filter(isNamed), ...recipes.filter(recipe => !isNamed(recipe) && isMadeWith(recipe))];
 }
 

@@ -39,14 +39,17 @@ function covers(entries: readonly KitchenEntry[], {quantity, unit}: Wanted, want
     );
 }
 
-export function groupByItem<T extends {item: ItemChoice}>(members: readonly T[]): Map<string, [T, ...T[]]> {
+export function groupByItem<T extends {item: ItemChoice}>(
+    members: readonly T[],
+    keyOf: (item: ItemChoice) => string,
+): Map<string, [T, ...T[]]> {
     const groups = new Map<string, [T, ...T[]]>();
     for (const member of members) {
-        const group = groups.get(member.item.id);
+        const group = groups.get(keyOf(member.item));
         if (group) {
             group.push(member);
         } else {
-            groups.set(member.item.id, [member]);
+            groups.set(keyOf(member.item), [member]);
         }
     }
     return groups;
@@ -60,7 +63,7 @@ export function checkIngredients<Line extends Wanted>(
     today: Day,
 ): CheckedLine<Line>[] {
     const resolved = ingredients.map(line => ({line, ...itemOfIngredient(index, line.name)}));
-    const byItem = groupByItem(resolved);
+    const byItem = groupByItem(resolved, ({id}) => id);
     const reader = readerOf(rows);
     return resolved.map(({line, item, isOnTap}) => {
         const wanted = measuredAmong(byItem.get(item.id)?.map(each => each.line) ?? []);

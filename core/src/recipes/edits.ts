@@ -8,7 +8,6 @@ import type {RecipeFields} from './draft';
 type FieldName = keyof RecipeFields;
 
 const TEXT_FIELDS = ['name', 'servings', 'steps', 'notes', 'ingredients'] as const;
-const FIELDS = [...TEXT_FIELDS, 'visibility'] as const;
 
 export interface MealRemoval {
     today: Day;
@@ -24,10 +23,17 @@ function textOf(fields: Partial<RecipeFields>, field: FieldName): string {
     );
 }
 
-/** Only these are sent, so that a save never undoes what the owner's other device did to the rest. */
-export function changedFields(before: Partial<RecipeFields>, after: RecipeFields): Partial<RecipeFields> {
-    const changed = FIELDS.filter(field => textOf(before, field) !== textOf(after, field));
-    return Object.fromEntries(changed.map(field => [field, after[field]]));
+/**
+ * What a save sends: only what was edited, so that it never undoes what the owner's other device did to the rest.
+ * Sharing is the exception. What is saved under a switch that reads "private" is private.
+ */
+export function changedFields(opened: Recipe, current: Recipe, saved: RecipeFields): Partial<RecipeFields> {
+    const changed: FieldName[] = TEXT_FIELDS.filter(field => textOf(opened, field) !== textOf(saved, field));
+    const wasLeftOn = opened.visibility === 'home' && saved.visibility === 'home';
+    if (saved.visibility !== current.visibility && !wasLeftOn) {
+        changed.push('visibility');
+    }
+    return Object.fromEntries(changed.map(field => [field, saved[field]]));
 }
 
 /** Whether these changes would replace text that was written elsewhere since the editor opened. */

@@ -1,6 +1,8 @@
 import {ITEM_NAME_LENGTH} from '../entities';
-import {isTapWater, type ItemChoice, type ItemIndex} from '../items';
+import {isTapWater, type ItemChoice, type ItemIndex, nameKeyOf} from '../items';
 import {oncePer} from '../items/caching';
+import {findSpelling} from '../items/spellings';
+import {BUNDLED_REFERENCE} from '../reference';
 
 interface IngredientItem {
     item: ItemChoice;
@@ -17,6 +19,11 @@ function shortened(name: string): string {
         .slice(0, ITEM_NAME_LENGTH)
         .replace(/[\ud800-\udbff]$/, '');
 }
+
+/** The same for aubergine and eggplant, whose ids differ until the home has a row for one of them. */
+export const kindOf = oncePer(
+    ({id, name}: ItemChoice): string => findSpelling(BUNDLED_REFERENCE, nameKeyOf(name))?.item.name ?? id,
+);
 
 /** The item that an ingredient means. Remembered, since a recipe book asks for the same few names again and again. */
 export function itemOfIngredient(index: ItemIndex, name: string): IngredientItem {

@@ -7,6 +7,7 @@ import type {Edit} from '../protocol';
 import type {Tables} from '../rows';
 import {FIRST_VERSION} from '../rules/versions';
 import {type CheckedLine, checkIngredients, groupByItem, measuredAmong, type Wanted} from './coverage';
+import {kindOf} from './ingredientItems';
 import {totalsOf} from './quantities';
 
 export interface ListAdds {
@@ -17,7 +18,8 @@ export interface ListAdds {
 
 /** One line for each item that is not on the list yet. Amounts that the line cannot hold go in its note. */
 export function listingEdits(rows: Tables, lines: readonly CheckedLine<Wanted>[]): ListAdds {
-    const groups = [...groupByItem(lines.filter(({isListed}) => !isListed)).values()];
+    const unlisted = lines.filter(({isListed}) => !isListed);
+    const groups = [...groupByItem(unlisted, item => (rows.catalogItems[item.id] ? item.id : kindOf(item))).values()];
     const edits = groups.flatMap(group => {
         const totals = totalsOf(measuredAmong(group.map(({line}) => line)));
         const main = totals.find(({quantity}) => quantity <= MAX_QUANTITY);

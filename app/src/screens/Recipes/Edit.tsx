@@ -65,7 +65,6 @@ export function RecipeEdit(props: EditorProps): ReactElement {
                         hint="Press Return after each, or paste a whole list."
                         autoCapitalize="none"
                         value={typed.unread}
-                        error={problems.ingredients}
                         onChangeText={typeIngredients}
                         style={styles.lines}
                     />

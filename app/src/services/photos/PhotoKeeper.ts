@@ -1,4 +1,4 @@
-import {type AppState, callServer, type Phone, selectIsOffline, selectRows, type Thunk} from '../../store';
+import {callServer, type Phone, selectIsOffline, selectRows, type Thunk} from '../../store';
 import type {DeviceStorage, Unsubscribe} from '../device/types';
 import {fetchedKey, isWanted, mayUpload, photoPrefix, recipeIdOf, waitingKey} from './keys';
 
@@ -52,14 +52,22 @@ export class PhotoKeeper {
         this.requestRound?.();
     }
 
+    /** Forgets a photo that has not gone up yet. */
+    async discard(recipeId: string): Promise<void> {
+        await this.storage.removeMany([waitingKey(this.store.getState(), recipeId)]);
+        this.announce(recipeId);
+    }
+
     /** Uploads what waits, and drops the photos of recipes that have gone, until the returned function is called. */
     run(notify: (text: string) => void): Unsubscribe {
+        const prefix = photoPrefix(this.store.getState());
         let seen: unknown[] = [];
         let uploads = Promise.resolve();
+        // Storage that fails now is tried again in the next round.
+        const sweep = (): void => void this.sweep(prefix).catch(() => undefined);
         const round = (): void => {
-            // Storage that fails now is tried again in the next round. An upload must not delay a removal.
-            this.sweep().catch(() => undefined);
-            uploads = uploads.then(() => this.uploadAll(notify)).catch(() => undefined);
+            sweep();
+            uploads = uploads.then(() => this.uploadAll(prefix, notify)).catch(() => undefined);
         };
         const onChange = (): void => {
             const {data} = this.store.getState();
@@ -77,6 +85,7 @@ export class PhotoKeeper {
             this.requestRound = undefined;
             clearInterval(timer);
             unsubscribe();
+            sweep();
         };
     }
 
@@ -106,23 +115,19 @@ export class PhotoKeeper {
         return photo;
     }
 
-    private async storedKeys(): Promise<{keys: string[]; state: AppState}> {
-        const keys = await this.storage.keys();
-        const state = this.store.getState();
-        // Until the rows have come, every recipe would seem to have gone.
-        return {keys: state.data.cursor ? keys.filter(key => key.startsWith(photoPrefix(state))) : [], state};
+    private async keysUnder(prefix: string): Promise<string[]> {
+        return (await this.storage.keys()).filter(key => key.startsWith(prefix));
     }
 
-    private async sweep(): Promise<void> {
-        const {keys, state} = await this.storedKeys();
-        const unwanted = keys.filter(key => !isWanted(state, key));
+    private async sweep(prefix: string): Promise<void> {
+        const unwanted = (await this.keysUnder(prefix)).filter(key => !isWanted(this.store.getState(), key));
         if (unwanted.length > 0) {
             await this.storage.removeMany(unwanted);
         }
     }
 
-    private async uploadAll(notify: (text: string) => void): Promise<void> {
-        for (const key of (await this.storedKeys()).keys) {
+    private async uploadAll(prefix: string, notify: (text: string) => void): Promise<void> {
+        for (const key of await this.keysUnder(prefix)) {
             if (this.requestRound && !this.isOffline && mayUpload(this.store.getState(), key)) {
                 await this.upload(key, notify);
             }
@@ -143,8 +148,7 @@ export class PhotoKeeper {
         if (wasReplaced || (result.problem !== undefined && !isFinal(result.status))) {
             return;
         }
-        await this.storage.removeMany([key]);
-        this.announce(recipeId);
+        await this.discard(recipeId);
         const recipe = selectRows(this.store.getState()).recipes[recipeId];
         if (result.problem && recipe) {
             notify(`“${recipe.name}” is saved, but its new photo is not. ${result.problem}`);

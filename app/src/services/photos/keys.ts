@@ -1,4 +1,4 @@
-import {type AppState, selectConfirmedRows, selectLostEdits, selectPendingIds, selectRows} from '../../store';
+import {type AppState, selectConfirmedRows, selectLostEdits, selectRows} from '../../store';
 import {userPrefix} from '../saved/format';
 
 // A key is user/<user id>/photos/<recipe id>/, then "waiting" or "fetched/<photo path>".
@@ -26,15 +26,21 @@ function hasLostEdit(state: AppState, recipeId: string): boolean {
 
 export function isWanted(state: AppState, key: string): boolean {
     const id = recipeIdOf(key);
-    if (key !== waitingKey(state, id)) {
+    if (key.includes('/fetched/')) {
         return key === fetchedKey(state, id);
     }
-    return id in selectRows(state).recipes || id in selectConfirmedRows(state).recipes || hasLostEdit(state, id);
+    // With no cursor the rows are yet to come, and every recipe would seem to have gone.
+    return (
+        !state.data.cursor ||
+        id in selectRows(state).recipes ||
+        id in selectConfirmedRows(state).recipes ||
+        hasLostEdit(state, id)
+    );
 }
 
 /** Not before the recipe's own changes have settled: a photo added with an unshare must never reach the home. */
 export function mayUpload(state: AppState, key: string): boolean {
     const id = recipeIdOf(key);
-    const isSettled = !selectPendingIds(state).has(id) && !hasLostEdit(state, id);
+    const isSettled = !state.data.queue.some(({change}) => change.payload.id === id) && !hasLostEdit(state, id);
     return key === waitingKey(state, id) && id in selectConfirmedRows(state).recipes && isSettled;
 }

@@ -3,6 +3,7 @@ import {StatusStrip} from '../../../components';
 import {dismissLostEdit, selectLostEdits, selectRows, useAppDispatch, useAppSelector} from '../../../store';
 import {choose, useNavigation} from '../../../utils/navigation';
 import {type LostText, lostTexts} from './lostEdits';
+import {usePhotoKeeper} from './usePhoto';
 
 const CHOICES = [
     {value: 'open', title: 'Open my edit', subtitle: 'Nothing changes until you save it', icon: 'pencil-outline'},
@@ -11,6 +12,7 @@ const CHOICES = [
 
 function LostEditStrip({recipeId, changeIds, fields}: LostText): ReactElement {
     const {openModal} = useNavigation();
+    const keeper = usePhotoKeeper();
     const dispatch = useAppDispatch();
     const recipe = useAppSelector(state => selectRows(state).recipes[recipeId]);
     const name = recipe?.name ?? fields.name;
@@ -22,6 +24,7 @@ function LostEditStrip({recipeId, changeIds, fields}: LostText): ReactElement {
         if (choice === 'open') {
             openModal('Recipes/Edit', {recipeId, restoresLostEdit: true});
         } else if (choice === 'discard') {
+            await keeper.discard(recipeId);
             changeIds.forEach(id => dispatch(dismissLostEdit(id)));
         }
     }

@@ -69,9 +69,16 @@ export function useEditor(props: EditorProps): Editor {
     const [wasTried, setWasTried] = useState(false);
     const isSaving = useRef(false);
 
-    function withLinesRead(text: string): Typed {
+    /** Turns text into rows, or leaves it as text if there would be too many. */
+    function readLines(text: string): Typed | undefined {
         const lines = readIngredients(text, selectItemIndex(store.getState()));
-        return {...typed, ingredients: [...typed.ingredients, ...lines], unread: ''};
+        const next = {...typed, ingredients: [...typed.ingredients, ...lines], unread: ''};
+        const problem = readDraft(next).problems.ingredients;
+        setTyped(problem ? {...typed, unread: text} : next);
+        if (problem) {
+            toast(problem);
+        }
+        return problem ? undefined : next;
     }
 
     /** Resolves to the recipe's id once it is saved. One that another device deleted meanwhile is saved anew. */
@@ -86,7 +93,7 @@ export function useEditor(props: EditorProps): Editor {
             }
             return problem ? undefined : id;
         }
-        const changes = changedFields(opening.recipe, fields);
+        const changes = changedFields(opening.recipe, current, fields);
         const mayWrite =
             !overwritesText(changes, opening.recipe, current) ||
             (await confirm({
@@ -101,12 +108,11 @@ export function useEditor(props: EditorProps): Editor {
     }
 
     async function save(): Promise<void> {
-        if (isSaving.current) {
+        const whole = isSaving.current ? undefined : readLines(typed.unread);
+        if (!whole) {
             return;
         }
-        const whole = withLinesRead(typed.unread);
         const {fields, problems} = readDraft(whole);
-        setTyped(whole);
         setWasTried(true);
         if (!fields) {
             // The field may have scrolled out of sight.
@@ -135,7 +141,7 @@ export function useEditor(props: EditorProps): Editor {
         ),
         change: fields => setTyped(before => ({...before, ...fields})),
         // Return, or a paste of several lines, turns the text into rows.
-        typeIngredients: text => setTyped(/[\r\n]/.test(text) ? withLinesRead(text) : {...typed, unread: text}),
+        typeIngredients: text => (/[\r\n]/.test(text) ? readLines(text) : setTyped({...typed, unread: text})),
         save,
     };
 }
