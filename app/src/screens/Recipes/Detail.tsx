@@ -59,10 +59,12 @@ function Page({recipe, isOwn}: {recipe: Recipe; isOwn: boolean}): ReactElement {
     const keeper = usePhotoKeeper();
     const photo = usePhoto(recipe.id);
     const owner = useAppSelector(state => sharedBy(state, recipe));
+    const [isCopied, setIsCopied] = useState(false);
 
     async function saveCopy(): Promise<void> {
         const id = newId();
         const {problem} = scope.store.dispatch(submit(privateCopyEdits(id, recipe)));
+        setIsCopied(!problem);
         scope.toast(problem ?? 'Private copy saved under Mine');
         const original = problem ? undefined : await keeper.read(recipe.id);
         if (original) {
@@ -95,7 +97,8 @@ function Page({recipe, isOwn}: {recipe: Recipe; isOwn: boolean}): ReactElement {
                     <Button
                         kind="secondary"
                         icon="content-copy"
-                        title="Save a private copy"
+                        title={isCopied ? 'Copy saved' : 'Save a private copy'}
+                        disabled={isCopied}
                         onPress={() => saveCopy().catch(() => scope.toast('The copy is saved without its photo'))}
                     />
                 </Fields>

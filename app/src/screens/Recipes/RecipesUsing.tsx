@@ -1,6 +1,5 @@
 import {recipeBook, usesItem} from '@kitchen/core';
-import type {ReactElement} from 'react';
-import {useMemo, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {Row, SectionHeader} from '../../components';
 import {selectItemIndex, selectRows, useAppSelector} from '../../store';
 import {RecipeRow} from './parts/RecipeRow';

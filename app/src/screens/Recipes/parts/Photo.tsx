@@ -11,7 +11,7 @@ function useSource(photo: string | undefined): ImageURISource | undefined {
 export function Photo({photo}: {photo: string | undefined}): ReactElement | undefined {
     const styles = useStyles();
     const source = useSource(photo);
-    return source && <Image alt="Photo of the recipe" source={source} style={styles.photo} />;
+    return source && <Image accessible aria-label="Photo of the recipe" source={source} style={styles.photo} />;
 }
 
 export function Thumbnail({recipeId}: {recipeId: string}): ReactElement {
