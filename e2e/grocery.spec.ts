@@ -121,6 +121,9 @@ test('a drag with a mouse deletes without ticking', async ({mum}) => {
     await expect(mum.getByText('Milk deleted')).toBeVisible();
     await expect(line(mum, 'Milk')).toBeHidden();
     await expect(mum.getByText('Bought today')).toBeHidden();
+    await undo(mum);
+    await line(mum, 'Milk').click();
+    await expect(mum.getByText('Milk moved to Kitchen')).toBeVisible();
 });
 
 test('a long press edits a line, and typing is not disturbed by arriving changes', async ({mum, dad}) => {
@@ -144,10 +147,12 @@ test('a long press edits a line, and typing is not disturbed by arriving changes
 
 test('rows hold still under a finger, and the scroll position holds across tabs', async ({mum, dad}) => {
     const names = Array.from({length: 40}, (_, index) => `Zorb-${String(index + 1).padStart(2, '0')}z`);
+    await add(mum, 'Soap');
     await paste(mum, names.join('\n'));
+    await expect(headings(mum).first()).toHaveText('Food');
     const [above, target] = [names[23]!, names[24]!];
     for (const page of [mum, dad]) {
-        await expect(line(page, names[0]!)).toBeVisible();
+        await expect(line(page, names[0]!)).toBeInViewport();
         await page.getByTestId('groceryLines').hover();
         await page.mouse.wheel(0, 1200);
         await expect(line(page, target)).toBeInViewport();

@@ -7,7 +7,8 @@ import {readerOf, type Tables} from '../rows';
 import {openLinesOf} from '../rules';
 import {stockedEntriesOf} from './editing';
 
-const MAX_SUGGESTIONS = 8;
+/** Few enough to leave “Create” above the keyboard. */
+const MAX_SUGGESTIONS = 5;
 const MAX_USUAL_ITEMS = 24;
 
 export interface GrocerySuggestion {

@@ -27,10 +27,14 @@ export const LineRow = memo(function LineRow({line: placed, item, hold}: Props):
     const isPending = useAppSelector(state => selectPendingIds(state).has(line.id));
     const adder = useAdder(line);
     const ownTickId = useRef<string>(undefined);
+    const isDragged = useRef(false);
     const isOpen = current?.status === 'open';
     const isBought = current?.status === 'bought';
 
     function toggle(): void {
+        if (isDragged.current) {
+            return;
+        }
         hold.touch();
         if (isOpen) {
             ownTickId.current = tick({line, item});
@@ -54,6 +58,7 @@ export const LineRow = memo(function LineRow({line: placed, item, hold}: Props):
         <SwipeToDelete
             rowId={placed.id}
             enabled={isOpen}
+            onDragChange={value => (isDragged.current = value)}
             onDelete={() => {
                 hold.touch();
                 remove({line, item});

@@ -25,7 +25,8 @@ function placesOf({food, nonFood, boughtToday}: GrocerySections, showsBought: bo
     ];
 }
 
-const keyOf = ({key}: Place): string => key;
+// The list keeps its first visible key in place. One key for the top lets a new first section push the others down.
+const keyOf = ({key}: Place, index: number): string => (index === 0 ? 'top' : key);
 const kindOf = ({kind}: Place): string => kind;
 
 export const Lines = memo(function Lines({sections, hold}: {sections: GrocerySections; hold: Hold}): ReactElement {
@@ -56,7 +57,7 @@ export const Lines = memo(function Lines({sections, hold}: {sections: GrocerySec
                         <EmptyCard
                             icon="cart-outline"
                             title="Nothing to buy yet."
-                            text="Type an item above, or paste a whole list."
+                            text="Type an item, or paste a list."
                         />
                     );
             }

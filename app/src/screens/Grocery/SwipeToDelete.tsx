@@ -8,6 +8,8 @@ interface Props {
     /** The list reuses a row's views for other rows as it scrolls. */
     rowId: string;
     enabled: boolean;
+    /** A drag counts until just after its release, which a mouse also reports as a click. */
+    onDragChange: (isDragged: boolean) => void;
     onDelete: () => void;
 }
 
@@ -26,7 +28,13 @@ function DeleteAction(): ReactElement {
 
 const renderAction = (): ReactElement => <DeleteAction />;
 
-export function SwipeToDelete({rowId, enabled, onDelete, children}: PropsWithChildren<Props>): ReactElement {
+export function SwipeToDelete({
+    rowId,
+    enabled,
+    onDragChange,
+    onDelete,
+    children,
+}: PropsWithChildren<Props>): ReactElement {
     const swipeable = useRef<SwipeableMethods>(null);
     useEffect(() => swipeable.current?.reset(), [rowId]);
     return (
@@ -35,6 +43,8 @@ export function SwipeToDelete({rowId, enabled, onDelete, children}: PropsWithChi
             enabled={enabled}
             rightThreshold={THRESHOLD}
             renderRightActions={renderAction}
+            onSwipeableOpenStartDrag={() => onDragChange(true)}
+            onSwipeableWillClose={() => setTimeout(() => onDragChange(false))}
             onSwipeableWillOpen={() => {
                 swipeable.current?.close();
                 onDelete();
