@@ -1,9 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {additionOfChoice, grocerySuggestions, itemEdit, takeBackEdits, takeBackRounds, usualItems} from '../../src';
-import {groceryHome} from './home';
+import {groceryHome, TODAY} from './home';
 
 const undo = (home, {edits}) => takeBackRounds(edits).forEach(adds => home.apply(takeBackEdits(home.rows, adds)));
-const offersFor = (home, name) => grocerySuggestions(home.rows, home.index(), name);
+const offersFor = (home, name) => grocerySuggestions(home.rows, home.index(), name, TODAY);
 const namesFor = (home, name) => offersFor(home, name).suggestions.map(({choice}) => choice.name);
 
 describe('adding', () => {
@@ -98,8 +98,8 @@ describe('suggestions', () => {
         expect(hint()).toBe('Food');
         home.add('300 g flour');
         expect(hint()).toBe('Already on the list');
-        home.tick('Flour', '2026-12-12');
-        expect(hint()).toBe('In the kitchen: 300 g, bought 12 Dec');
+        home.tick('Flour', '2027-01-02');
+        expect(hint()).toBe('In the kitchen: 300 g, bought 2 Jan');
     });
 
     test('leave out a removed item until it is created again', () => {

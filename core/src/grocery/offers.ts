@@ -1,8 +1,9 @@
-import {DateTime} from 'luxon';
 import {formatAmount} from '../amounts';
+import type {Day} from '../dates';
 import type {CatalogItem} from '../entities';
 import type {ItemChoice, ItemIndex} from '../items';
 import {oncePer} from '../items/caching';
+import {dayInPassing} from '../kitchen/entryWords';
 import {readerOf, type Tables} from '../rows';
 import {openLinesOf} from '../rules';
 import {stockedEntriesOf} from './editing';
@@ -29,19 +30,21 @@ const timesListed = oncePer((rows: Tables) => {
 
 const isListed = (rows: Tables, itemId: string): boolean => openLinesOf(readerOf(rows), itemId).length > 0;
 
-function stockHint(rows: Tables, itemId: string): string | undefined {
+function stockHint(rows: Tables, itemId: string, today: Day): string | undefined {
     const entries = stockedEntriesOf(rows, itemId).sort((a, b) => Date.parse(b.boughtAt) - Date.parse(a.boughtAt));
     if (!entries[0]) {
         return undefined;
     }
     const amounts = entries.map(({amount, unit}) => amount !== null && formatAmount(amount, unit)).filter(Boolean);
-    const bought = `bought ${DateTime.fromISO(entries[0].boughtAt).toFormat('d LLL', {locale: 'en'})}`;
+    const bought = `bought ${dayInPassing(entries[0].boughtAt, today)}`;
     return `In the kitchen: ${[amounts.join(' + '), bought].filter(Boolean).join(', ')}`;
 }
 
-function suggestionOf(rows: Tables, choice: ItemChoice): GrocerySuggestion {
+function suggestionOf(rows: Tables, choice: ItemChoice, today: Day): GrocerySuggestion {
     const row = rows.catalogItems[choice.id];
-    const places = [isListed(rows, choice.id) && 'Already on the list', stockHint(rows, choice.id)].filter(Boolean);
+    const places = [isListed(rows, choice.id) && 'Already on the list', stockHint(rows, choice.id, today)].filter(
+        Boolean,
+    );
     return {
         choice,
         hint: places.join(' · ') || (choice.isFood ? 'Food' : 'Non-food'),
@@ -54,12 +57,13 @@ export function grocerySuggestions(
     rows: Tables,
     index: ItemIndex,
     name: string,
+    today: Day,
 ): {suggestions: GrocerySuggestion[]; canCreate: boolean} {
     const match = index.match(name);
     const exact = match && !rows.catalogItems[match.id]?.hidden ? match : undefined;
     const choices = index.suggest(name, timesListed(rows), MAX_SUGGESTIONS);
     const offered = exact && !choices.some(({id}) => id === exact.id) ? [exact, ...choices] : choices;
-    return {suggestions: offered.map(choice => suggestionOf(rows, choice)), canCreate: name !== '' && !exact};
+    return {suggestions: offered.map(choice => suggestionOf(rows, choice, today)), canCreate: name !== '' && !exact};
 }
 
 /** What the home buys most often and has not yet put on the list. */

@@ -2,7 +2,7 @@ import {formatAmount, grocerySuggestions, type ItemChoice, type ReadItem, readTy
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Form, IconButton, Row, Text} from '../../components';
-import {selectItemIndex, selectRows, useAppSelector} from '../../store';
+import {selectItemIndex, selectRows, selectToday, useAppSelector} from '../../store';
 import {makeStyles} from '../../styles';
 import {useGroceryActions} from './useGroceryActions';
 
@@ -29,7 +29,8 @@ function withTypedPartBold(name: string, typed: string): ReactNode {
 function Matches({item, onChoose}: {item: ReadItem} & Pick<Props, 'onChoose'>): ReactElement {
     const {hideItem} = useGroceryActions();
     const rows = useAppSelector(selectRows);
-    const {suggestions, canCreate} = grocerySuggestions(rows, useAppSelector(selectItemIndex), item.name);
+    const today = useAppSelector(selectToday);
+    const {suggestions, canCreate} = grocerySuggestions(rows, useAppSelector(selectItemIndex), item.name, today);
     const amount = formatAmount(item.quantity, item.unit);
     return (
         <>
