@@ -40,6 +40,13 @@ body {
 :is(button, [role]):focus-visible {
     box-shadow: inset 0 0 0 4px var(--background);
 }
+[aria-invalid='true']:focus-visible {
+    outline-color: var(--danger);
+}
+/* Like a phone's, a box of several lines grows with its text. */
+textarea:not([rows]) {
+    field-sizing: content;
+}
 /* A screen takes the focus only to be read out. */
 [tabindex='-1']:focus-visible {
     outline: none;

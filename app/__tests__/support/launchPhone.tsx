@@ -14,7 +14,6 @@ const SHARED = [
     'react-native-gesture-handler/ReanimatedSwipeable',
     'react-native-reanimated',
     'react-native-worklets',
-    'react-native-sortables',
     '@shopify/flash-list',
     '@rneui/themed',
     '@kitchen/core',

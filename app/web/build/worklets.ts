@@ -7,8 +7,7 @@ import type {Plugin} from 'vite';
 
 const ANIMATED_CODE = /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/;
 const OUR_FILES = /app\/src\/.*\.tsx?$/;
-const THEIR_FILES =
-    /node_modules\/react-native-(reanimated|gesture-handler|worklets|sortables|keyboard-controller)\/.*\.js$/;
+const THEIR_FILES = /node_modules\/react-native-(reanimated|gesture-handler|worklets|keyboard-controller)\/.*\.js$/;
 const OPTIONS = {omitNativeOnlyData: true, disableSourceMaps: true};
 const CACHE = fileURLToPath(new URL('../../../node_modules/.cache/worklets', import.meta.url));
 
