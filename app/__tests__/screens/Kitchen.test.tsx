@@ -1,5 +1,4 @@
 import {addDays, catalogItemIdOf, localDay, newId, reminderTime, updateEntryEdits} from '@kitchen/core';
-import {act} from 'react';
 import {withServer} from '../support/household';
 
 const {server, openPhone} = withServer();
@@ -135,12 +134,12 @@ test('another member’s edit joins an open editor without wiping it', async () 
 
 test('an edit that loses a conflict is offered back', async () => {
     const {mum, dadSets, expectEntry} = await kitchenWith(['Eggs', {amount: 12}]);
-    act(() => mum.device.setConnected(false));
+    mum.device.setConnected(false);
     await mum.press('Edit: Eggs');
     await mum.type('Amount', '7');
     await mum.press('Save');
     await dadSets('Eggs', {amount: 9});
-    act(() => mum.device.setConnected(true));
+    mum.device.setConnected(true);
     await mum.findByText('Updated by another member');
     await expectEntry('Eggs', {amount: 9});
     await mum.press('Review');
@@ -193,7 +192,7 @@ describe('reminders', () => {
         await mum.waitFor(() => expect(remindersOf(mum)).toMatchObject(expected));
 
         const dad = await openPhone(household.dad);
-        act(() => dad.device.tapReminder());
+        dad.device.tapReminder();
         await dad.press('Allow');
         await dad.waitFor(() => expect(remindersOf(dad)).toMatchObject(expected));
         await server().call('POST', '/auth/sign-out', household.dad.token, {});
@@ -211,7 +210,7 @@ describe('reminders', () => {
         await mum.press('Allow');
         await mum.waitFor(() => expect(remindersOf(mum)).toHaveLength(25));
         for (let poll = 0; poll < 200; poll++) {
-            await act(() => mum.store.dispatch((_dispatch, _getState, {sync}) => sync.syncNow()));
+            await mum.store.dispatch((_dispatch, _getState, {sync}) => sync.syncNow());
         }
         await dadSets('Jam 0', {amount: 2});
         await expectEntry('Jam 0', {amount: 2});
