@@ -2,5 +2,7 @@
 import 'react-native-get-random-values';
 import {launch} from './src/launch';
 import {createDevice} from './src/services/device/createDevice';
+import {followTimeZone} from './src/services/device/timeZone';
 
+followTimeZone();
 launch(createDevice());
