@@ -95,7 +95,7 @@ describe('one line, as name|quantity|unit|note', () => {
 
 test.each([
     ['\ufeff- milk\r\n\r\n•\u00a02\u00a0kg flour\r[x] eg\u200bgs\u2028---', ['milk', 'flour|2|kg', 'eggs']],
-    ['Shopping list\nDairy:\nmilk\n## Fruit\npears\nMeat\n- ham', ['milk', 'pears', 'ham']],
+    ['Shopping list\nDairy:\nmilk\n## Fruit\npears\nMeat & fish\n- ham', ['milk', 'pears', 'ham']],
     ['Bread\nFruit\nFish', ['Bread', 'Fruit', 'Fish']],
     ['Item\tQty\tUnit\nflour\t2\tkg\n3\tcans\tcorn\neggs\t6\t\tlarge', ['flour|2|kg', 'corn|3|can', 'eggs|6||large']],
     ['1,5 l milk, eggs and bread', ['milk|1.5|l', 'eggs', 'bread']],

@@ -14,6 +14,10 @@ const SECTION_WORD = anyOf(`
     foods? dairy eggs produce bakery deli frozen pantry household toiletries fridge freezer other and &
 `);
 const SECTION = new RegExp(`^${SECTION_WORD}(?:[ /]${SECTION_WORD}){0,3}$`, 'i');
+const GOODS = anyOf('fruits? veg veggies vegetables meats? fish seafood bread eggs drinks snacks spices');
+const STAPLE = anyOf('eggs bread fish');
+/** Section names that people also buy. Capitals, or a bullet on the next line, do not make these a heading. */
+const ALSO_BOUGHT = new RegExp(`^(?:(?:frozen |canned |deli )?${GOODS}|${STAPLE}(?: and | & |[ /])${STAPLE})$`, 'i');
 const COLUMN = anyOf('items? name product ingredients? qty quantity amount units? notes? category aisle');
 const COLUMN_TITLES = new RegExp(`^${COLUMN}(?:[,;] ?${COLUMN}){1,8}$`, 'i');
 const DECORATED = /^(?:#{1,6} |[=_]{2}|--+ ?[^-\s].*--$|\[[^\]]{2,}\]$)/;
@@ -28,10 +32,9 @@ export function isHeading(line: string, nextLine: string | undefined): boolean {
     if (nextLine === undefined || (hasListMarker(line) && !BOLD.test(line))) {
         return false;
     }
-    const standsOut =
-        BOLD.test(line) ||
-        hasListMarker(nextLine) ||
-        (line === line.toUpperCase() && nextLine !== nextLine.toUpperCase());
+    const differsFromNext =
+        hasListMarker(nextLine) || (line === line.toUpperCase() && nextLine !== nextLine.toUpperCase());
+    const standsOut = BOLD.test(line) || (differsFromNext && !ALSO_BOUGHT.test(text));
     return text.endsWith(':') || TITLE.test(text) || (standsOut && SECTION.test(text));
 }
 
