@@ -92,6 +92,18 @@ describe('reminders', () => {
         expect(planReminders(home.stock().inStock, now)).toEqual([]);
     });
 
+    test('one that is late to fire is kept for two hours, unless it has fired or its food is used up', () => {
+        const home = kitchenHome();
+        const id = home.add('Cream', {remind: true, expiresAt: '2027-01-07'});
+        const planAt = (time, ids) => planReminders(home.stock().inStock, new Date(`${TODAY}T${time}`).getTime(), ids);
+        const [reminder] = planAt('08:00', []);
+        expect(planAt('09:05', [reminder.id])).toEqual([reminder]);
+        expect(planAt('09:05', [])).toEqual([]);
+        expect(planAt('11:00', [reminder.id])).toEqual([]);
+        home.apply(updateEntryEdits(home.rows(), id, {status: 'used_up'}));
+        expect(planAt('09:05', [reminder.id])).toEqual([]);
+    });
+
     test('an id changes with the words or the zone, and with nothing else', () => {
         const home = kitchenHome();
         const id = home.add('Milk', {remind: true, expiresAt: '2027-01-20'});

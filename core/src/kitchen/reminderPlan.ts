@@ -7,6 +7,8 @@ import type {NamedEntry} from './stock';
 const MAX_DATES = 25;
 const MAX_NAMES = 12;
 const HOUR = 9;
+/** Android's inexact alarms fire late. */
+const LATE_MS = 2 * 60 * 60 * 1000;
 
 export interface PlannedReminder {
     /** Derived from the time and the words, so that an id which is already scheduled needs no change. */
@@ -28,8 +30,11 @@ function reminderFor(at: number, names: string[]): PlannedReminder {
     return {id: uuidV5(`${at} ${body}`, uuidV5.URL), at, title, body};
 }
 
-/** One reminder for each of the nearest dates. `stock` is in order of expiry. */
-export function planReminders(stock: NamedEntry[], now: number): PlannedReminder[] {
+/**
+ * One reminder for each of the nearest dates. `stock` is in order of expiry.
+ * One whose time has just passed stays in the plan only while it is still scheduled, so it never fires twice.
+ */
+export function planReminders(stock: NamedEntry[], now: number, scheduledIds: string[] = []): PlannedReminder[] {
     const namesByDay = new Map<Day, Set<string>>();
     for (const {entry, name} of stock) {
         if (entry.remind && entry.expiresAt !== null) {
@@ -39,7 +44,9 @@ export function planReminders(stock: NamedEntry[], now: number): PlannedReminder
     const plan: PlannedReminder[] = [];
     for (const [day, names] of namesByDay) {
         const at = reminderTime(day);
-        if (at > now && plan.push(reminderFor(at, [...names])) === MAX_DATES) {
+        const reminder = reminderFor(at, [...names]);
+        const isToCome = at > now || (at > now - LATE_MS && scheduledIds.includes(reminder.id));
+        if (isToCome && plan.push(reminder) === MAX_DATES) {
             break;
         }
     }
