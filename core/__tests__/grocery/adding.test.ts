@@ -34,6 +34,8 @@ describe('adding', () => {
         ['Chilli', 'Chillies'],
         ['Äpfel', ' äpfel '],
         ['Zorblet', 'zorblets'],
+        ['aubergine', 'eggplant'],
+        ['eggplants', 'aubergine'],
     ])('takes %s and %s as one item, typed or pasted', (first, second) => {
         const [typed, pasted] = [groceryHome(), groceryHome()];
         typed.add(first);
@@ -41,6 +43,22 @@ describe('adding', () => {
         pasted.add(`${first}\n${second}`);
         expect(typed.list()).toEqual([expect.stringMatching(/ 2$/)]);
         expect(pasted.list()).toEqual(typed.list());
+    });
+
+    test.each([
+        ['Eggs\n- Milk\n- Butter', 3],
+        ['Bread\n2. Milk', 2],
+        ['Eggs\n🥛 milk', 2],
+        ['milk\nBREAD\njam', 3],
+        ['Frozen fish\n- Milk', 2],
+        ['Eggs:\n- Milk', 1],
+        ['**Bread**\nbagels', 1],
+        ['# Fish\ncod', 1],
+        ['Fruit & Veg\n- apples', 1],
+    ])('tells the items from the headings in %j', (text, count) => {
+        const home = groceryHome();
+        home.add(text);
+        expect(home.list()).toHaveLength(count);
     });
 
     test('gives a chosen suggestion the typed amount', () => {

@@ -183,3 +183,11 @@ describe('editing', () => {
         });
     });
 });
+
+test.each([
+    ['zorblet\nzorblets', ['Zorblet', 'Zorblet']],
+    ['aubergine\neggplant', ['Aubergine', 'Aubergine']],
+    ['pepper\npeppers', ['Pepper', 'Peppers']],
+])('the paste %j makes one item of each thing', (text, expected) => {
+    expect(readStockLines(text, index).lines.map(({item}) => item.name)).toEqual(expected);
+});

@@ -1,5 +1,4 @@
-import {type ItemChoice, type ItemIndex, nameKeyOf} from '../items';
-import {numberForms} from '../items/plurals';
+import type {ItemChoice, ItemIndex} from '../items';
 import type {Edit} from '../protocol';
 import {problemWithItem, type ReadItem, readItemLines, writeItem} from '../reading';
 import type {Tables} from '../rows';
@@ -42,20 +41,7 @@ export function additionOfText(rows: Tables, index: ItemIndex, text: string): Ad
     if (items.length === 0 && text.trim() !== '') {
         return refused(text, 'Type the name of the item.');
     }
-    // The index knows nothing yet of an item that an earlier line created.
-    const created = new Map<string, ItemChoice>();
-    function choiceOf(name: string): ItemChoice {
-        const key = nameKeyOf(name);
-        const known =
-            index.match(name) ??
-            numberForms(key)
-                .map(form => created.get(form))
-                .find(Boolean);
-        const choice = known ?? index.resolve(name);
-        created.set(key, choice);
-        return choice;
-    }
-
+    const choiceOf = index.pasteResolver();
     const good = items.filter(item => !problemWithItem(item)).map(item => ({item, choice: choiceOf(item.name)}));
     // Typing a removed item in full brings it back into suggestions.
     const unhidden = [...new Set(good.map(({choice}) => rows.catalogItems[choice.id]))].flatMap(row =>

@@ -2,6 +2,7 @@ import {AISLES, type ReferenceData} from '../reference';
 import {guessAisle, looksLikeFood} from './classification';
 import {createMatcher, type ItemChoice, type KnownItem, type Matcher} from './matcher';
 import {catalogItemIdOf, nameKeyOf, tidyName, withCapital} from './names';
+import {createPasteMemory} from './pasting';
 import {plainerNames, startsWithGrade} from './preparation';
 import {findSpelling} from './spellings';
 import {createSuggester, type Suggester} from './suggestions';
@@ -11,6 +12,8 @@ export interface ItemIndex {
     match: Matcher;
     /** The match, or else a new item with the name as typed. Never a fuzzy guess. */
     resolve(text: string): ItemChoice;
+    /** A `resolve` for the lines of one paste, which also knows the items that its earlier lines created. */
+    pasteResolver(): (text: string) => ItemChoice;
     /** As `match`, tried again without preparation words. */
     matchIngredient: Matcher;
     resolveIngredient(text: string): ItemChoice;
@@ -29,6 +32,8 @@ export function createItemIndex(reference: ReferenceData, catalog: readonly Know
         return {id: catalogItemIdOf(name), name, isFood: looksLikeFood(reference, name)};
     }
 
+    const resolve = (text: string): ItemChoice => match(text) ?? newItem(text);
+
     function matchIngredient(text: string): ItemChoice | undefined {
         let graded: ItemChoice | undefined;
         for (const name of plainerNames(text)) {
@@ -44,7 +49,11 @@ export function createItemIndex(reference: ReferenceData, catalog: readonly Know
 
     return {
         match,
-        resolve: text => match(text) ?? newItem(text),
+        resolve,
+        pasteResolver() {
+            const firstOfKind = createPasteMemory(reference, catalog);
+            return text => firstOfKind(resolve(text));
+        },
         matchIngredient,
         resolveIngredient: text => matchIngredient(text) ?? newItem(plainerNames(text).at(-1) ?? text),
         aisleRank(name) {

@@ -22,8 +22,9 @@ export function readStockLines(text: string, index: ItemIndex): {lines: StockLin
     if (!items || items.length > MAX_LINES) {
         return {lines: [], problem: `Add at most ${MAX_LINES} items at a time.`};
     }
+    const resolve = index.pasteResolver();
     const lines = items.map(read => ({
-        item: index.resolve(read.name),
+        item: resolve(read.name),
         amount: read.quantity,
         unit: read.unit,
         problem: problemWithItem({...read, note: null}),
