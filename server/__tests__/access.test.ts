@@ -169,10 +169,7 @@ test('an odd value in any field of a change gets a result, and never fails its b
     const changes = fc
         .tuple(fc.constantFrom(...inserts), fc.constantFrom('insert', 'update', 'delete'), fc.nat(), oddValue)
         .map(([{table, payload}, op, pick, value]) => {
-            const fields = [
-                ...Object.keys(payload).filter(field => field !== 'id' || typeof value !== 'object'),
-                ...extras,
-            ];
+            const fields = [...Object.keys(payload), ...extras];
             return change(table, op, {
                 ...payload,
                 ...(op === 'insert' && {id: randomUUID()}),

@@ -1,3 +1,4 @@
+import {takeBackEdits} from '@kitchen/core';
 import {expect, test} from 'vitest';
 import {callServer, selectHome, selectStage} from '../../src/store';
 import {HOUR, pass, SECOND, skip} from './support/clock';
@@ -153,4 +154,57 @@ test('a member removed while offline is told, loses the home and keeps a recipe 
     expect(Object.values(dad.rows.recipes)).toMatchObject([{name: 'Soup', visibility: 'private'}]);
     expect(dad.storedText).not.toMatch(/Tahini|Rice|Our home/);
     expect([mum.openLines.length, mum.entries]).toEqual([1, []]);
+});
+
+const amounts = phone => phone.entries.map(({amount}) => amount).sort();
+
+test('an add that was folded into a line that someone bought is bought too, and Undo brings back just that', async () => {
+    await offlineAfter(add('Milk', {quantity: 2}));
+    await dad.do(tick(dad.lineOf('Milk')));
+    await mum.do([...add('Milk', {quantity: 1}), ...add('Milk', {quantity: 2})]);
+    const line = mum.lineOf('Milk');
+    await mum.do(tick(line));
+    const tickId = mum.queue.at(-1).change.id;
+    await reconnect();
+    expect([amounts(dad), dad.openLines]).toEqual([[2, 3], []]);
+    await mum.do(untick(line, tickId));
+    await reconnect();
+    expect([amounts(dad), dad.lineOf('Milk').quantity]).toEqual([[2], 3]);
+});
+
+test.each([
+    ['deleted', deleteLine, []],
+    ['ticked', tick, [5]],
+])('an add that was folded into a deleted line does not come back once %s', async (_how, end, stocked) => {
+    await offlineAfter(add('Milk', {quantity: 2}));
+    await dad.do(deleteLine(dad.lineOf('Milk')));
+    await mum.do(add('Milk', {quantity: 3}));
+    await mum.do(end(mum.lineOf('Milk')));
+    await reconnect();
+    expect([amounts(dad), dad.openLines]).toEqual([stocked, []]);
+});
+
+test('a need that two phones added is one line, which either of them can buy', async () => {
+    const need = () => add('Flour', {quantity: 200, unit: 'g', unlessListed: true});
+    await mum.setConnected(false);
+    await dad.do(need());
+    await mum.do(need());
+    await mum.do(tick(mum.lineOf('Flour')));
+    await reconnect();
+    expect([amounts(dad), dad.openLines, mum.notices]).toEqual([[200], [], []]);
+});
+
+test('undoing an add takes nothing off a line that is now in another unit', async () => {
+    const edits = add('Rice', {quantity: 1});
+    await offlineAfter(edits);
+    await dad.do(editLine(dad.lineOf('Rice'), {quantity: 500, unit: 'g'}));
+    await mum.do(takeBackEdits(mum.rows, [edits[1].payload]));
+    await reconnect();
+    expect([dad.lineOf('Rice').quantity, mum.notices]).toEqual([500, [TOAST]]);
+});
+
+test('an edit that repeats the status of an open line is still an edit', async () => {
+    await mum.do(add('Milk'));
+    await mum.do(editLine(mum.lineOf('Milk'), {status: 'open', quantity: 5}));
+    expect(dad.lineOf('Milk').quantity).toBe(5);
 });

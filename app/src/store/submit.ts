@@ -1,4 +1,4 @@
-import {applyEdit, Draft, type Edit, newId, parseEdit, readerOf, Refusal} from '@kitchen/core';
+import {applyEdit, Draft, type Edit, newId, parseEdit, readerOf, Refusal, withFoldedAdds} from '@kitchen/core';
 import {CONFLICT_NOTICE, inPlainWords} from '../services/sync/notices';
 import {changesQueued, type QueuedChange} from './data';
 import {selectHome} from './selectors';
@@ -15,7 +15,7 @@ const turnedDown = (reason: string, code?: string): Submitted => ({changeIds: []
 /** Shows edits at once and queues them: all of them or, if a rule objects to one, none. */
 export function submit(edits: readonly Edit[]): Thunk<Submitted> {
     return (dispatch, getState, {sync}) => {
-        const {userId = '', visible, queue} = getState().data;
+        const {userId = '', visible, queue, pendingIds} = getState().data;
         const author = {userId, homeId: selectHome(getState())?.id ?? null, now: new Date().toISOString()};
         const draft = new Draft(readerOf(visible));
         // The clock keeps two browser tabs' changes in order; the count keeps it when the clock goes back.
@@ -23,7 +23,11 @@ export function submit(edits: readonly Edit[]): Thunk<Submitted> {
         const queued: QueuedChange[] = [];
         try {
             for (const edit of edits) {
-                const change = {...parseEdit(edit), id: newId(), createdAt: author.now};
+                const change = {
+                    ...withFoldedAdds(draft, parseEdit(edit), pendingIds),
+                    id: newId(),
+                    createdAt: author.now,
+                };
                 const {result, writes} = applyEdit(draft, author, change.id, change);
                 if (result.status !== 'applied') {
                     return turnedDown(result.reason ?? CONFLICT_NOTICE, result.code ?? result.status);

@@ -59,10 +59,10 @@ export function takeBackRounds(edits: readonly Edit[]): Add[][] {
 
 /** Takes each add off the line that holds it now, and leaves what others put there. */
 export function takeBackEdits(rows: Tables, adds: readonly Add[]): Edit[] {
-    return adds.flatMap(({id, quantity}): Edit[] => {
+    return adds.flatMap(({id, quantity, unit = null}): Edit[] => {
         const line = lineHolding(readerOf(rows), id);
         return line
-            ? [{table: 'groceryItems', op: 'delete', payload: {...basisOf(line), id, takeBack: quantity ?? 1}}]
+            ? [{table: 'groceryItems', op: 'delete', payload: {...basisOf(line), id, takeBack: quantity ?? 1, unit}}]
             : [];
     });
 }

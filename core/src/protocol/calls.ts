@@ -39,6 +39,11 @@ export const REQUESTS = {
 export type SentChange = z.infer<typeof sentChange>;
 export type ChangesRequest = z.infer<typeof REQUESTS.changes>;
 
+/** The row that a change names, whatever was sent in the place of its id. */
+export function rowIdOf({payload}: SentChange): string {
+    return typeof payload.id === 'string' ? payload.id.toLowerCase() : '';
+}
+
 export interface ChangeResult {
     id: string;
     status: 'applied' | 'conflict' | 'refused';

@@ -15,10 +15,14 @@ import {
 } from '../entities';
 
 const MAX_INGREDIENTS = 150;
+export const MAX_NAMED_ADDS = 100;
 
 const id = {id: idField};
 /** The row that an edit was made on, as its author saw it. */
 const basis = {...id, version: versionFields.version, history: versionFields.history.optional()};
+
+/** On a tick or a delete: the adds that its author saw folded into the line. */
+const adds = {adds: z.array(idField).max(MAX_NAMED_ADDS).optional()};
 
 const lineFields = groceryItemSchema.pick({quantity: true, unit: true, note: true}).partial();
 const entryFields = kitchenEntrySchema
@@ -71,6 +75,7 @@ export const PAYLOAD_SCHEMAS = {
         }),
         update: lineFields.extend({
             ...basis,
+            ...adds,
             status: groceryItemSchema.shape.status.optional(),
             boughtOn: dayField.optional(),
             catalogItemId: idField.optional(),
@@ -81,6 +86,9 @@ export const PAYLOAD_SCHEMAS = {
             ...basis,
             /** Undoes the add with this id: only this much comes off the line. */
             takeBack: quantityField.optional(),
+            /** The unit of that add. */
+            unit: lineFields.shape.unit,
+            ...adds,
         }),
     },
     kitchenEntries: {

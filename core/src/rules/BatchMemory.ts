@@ -1,4 +1,4 @@
-import type {ChangeResult, Edit, SentChange} from '../protocol';
+import {type ChangeResult, type Edit, rowIdOf, type SentChange} from '../protocol';
 
 const NO_HISTORY = -1;
 
@@ -11,8 +11,9 @@ export class BatchMemory {
     private readonly ticks = new Map<string, string>();
 
     /** Call with every result, repeated ones too, before the next change runs. */
-    remember({id, table, payload}: SentChange, {status}: ChangeResult): void {
-        const key = `${table}/${String(payload.id).toLowerCase()}`;
+    remember(change: SentChange, {status}: ChangeResult): void {
+        const {id, table, payload} = change;
+        const key = `${table}/${rowIdOf(change)}`;
         if (status === 'conflict') {
             this.lostRows.add(key);
         }

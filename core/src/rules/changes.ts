@@ -7,6 +7,7 @@ import {
     type Operation,
     type Payload,
     PAYLOAD_SCHEMAS,
+    rowIdOf,
     type SentChange,
 } from '../protocol';
 import {canSee, Draft, type RowReader, type Write} from '../rows';
@@ -113,7 +114,7 @@ export function repeatResult(rows: RowReader, userId: string, change: SentChange
     if (receipt.status !== 'conflict' || !table) {
         return receipt;
     }
-    const id = String(change.payload.id).toLowerCase();
+    const id = rowIdOf(change);
     const row = table === 'groceryItems' ? lineHolding(rows, id) : rows.get(table, id);
     const homeId = rows.get('memberships', userId)?.homeId ?? null;
     return {...receipt, row: row && canSee({userId, homeId}, table, row, rows) ? row : undefined};

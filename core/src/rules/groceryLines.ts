@@ -5,6 +5,7 @@ import type {Payload} from '../protocol';
 import type {RowReader} from '../rows';
 import {homeItem} from './catalog';
 import {type ChangeContext, homeOf, mustExist, Refusal, type Verdict} from './context';
+import {strayLineOf} from './strayAdds';
 import {FIRST_VERSION, isCurrent, revise} from './versions';
 
 const NOTE_SEPARATOR = '; ';
@@ -81,8 +82,7 @@ export function addLine(context: ChangeContext, payload: Payload<'groceryItems',
     const {draft, userId, now} = context;
     const {id, catalogItemId, quantity = null, unit = null, note = null, unlessListed, restores} = payload;
     homeItem(context, catalogItemId);
-    const isKnown = draft.get('groceryItems', id) ?? draft.get('formerLines', id);
-    if (isKnown || (unlessListed && openLinesOf(draft, catalogItemId).length > 0)) {
+    if (draft.get('groceryItems', id) ?? draft.get('formerLines', id)) {
         return;
     }
     const line: GroceryItem = {
@@ -100,6 +100,11 @@ export function addLine(context: ChangeContext, payload: Payload<'groceryItems',
         tickId: null,
         ...FIRST_VERSION,
     };
+    const [listed] = unlessListed ? openLinesOf(draft, catalogItemId) : [];
+    if (listed) {
+        // It adds nothing, but a tick that is queued for it must find the line.
+        return retire(context, line, {foldedInto: listed.id, quantity: 0});
+    }
     return restores ? restoreLine(context, restores, line) : placeLine(context, line);
 }
 
@@ -126,7 +131,8 @@ function takeBackAdd(context: ChangeContext, payload: Payload<'groceryItems', 'd
     if (line.status === 'bought' || (fold && added === 0)) {
         return;
     }
-    if (fold?.quantity === null || (left <= 0 && !isCurrent(payload, line))) {
+    const isOtherUnit = payload.unit !== undefined && payload.unit !== line.unit;
+    if (isOtherUnit || fold?.quantity === null || (left <= 0 && !isCurrent(payload, line))) {
         return {standing: line};
     }
     if (fold) {
@@ -144,7 +150,8 @@ function takeBackAdd(context: ChangeContext, payload: Payload<'groceryItems', 'd
 export function deleteLine(context: ChangeContext, payload: Payload<'groceryItems', 'delete'>): Verdict {
     const line = lineHolding(context.draft, payload.id);
     if (!line) {
-        return;
+        const stray = strayLineOf(context.draft, payload.adds);
+        return stray && retire(context, stray);
     }
     const wasFolded = line.id !== payload.id;
     // Someone who deletes a line that they have only just added means their own add, wherever it went.

@@ -18,3 +18,4 @@ export {problemWithDates} from './kitchen';
 export {KEEP_DAYS, MEALS_PER_SLOT, PLANNER_DAYS} from './meals';
 export {setRecipePhoto, upcomingMealsOf, visibleRecipe} from './recipes';
 export {basisOf, isCurrent} from './versions';
+export {withFoldedAdds} from './strayAdds';

@@ -3,9 +3,10 @@ import type {GroceryItem} from '../entities';
 import type {Payload} from '../protocol';
 import {homeItem} from './catalog';
 import {type ChangeContext, mustExist, type Verdict} from './context';
-import {lineHolding, placeLine} from './groceryLines';
+import {editLine, lineHolding, placeLine} from './groceryLines';
 import {stockEntry} from './kitchen';
-import {isCurrent, revise} from './versions';
+import {strayLineOf} from './strayAdds';
+import {basisOf, isCurrent, revise} from './versions';
 
 const PURCHASE_NAMESPACE = '8f0d1c52-6b1e-4f0a-9c57-2e7b4a93d6c1';
 
@@ -24,29 +25,41 @@ function entryIdOf({id, version, history = 0}: LineUpdate, {quantity, unit}: Goo
     return uuidV5([id, version, history, quantity, unit].join(':'), PURCHASE_NAMESPACE);
 }
 
+function markBought({draft, changeId, now}: ChangeContext, line: GroceryItem, boughtOn: string): void {
+    draft.put('groceryItems', revise(line, {status: 'bought', boughtAt: now, boughtOn, tickId: changeId}, changeId));
+}
+
 export function tickLine(context: ChangeContext, tick: LineUpdate): Verdict {
     const {draft, changeId, now} = context;
     const line = lineHolding(draft, tick.id);
-    const isOwnLine = line?.id === tick.id;
+    // An add that added nothing stands for the line that it found.
+    const isOwnLine = line !== undefined && (line.id === tick.id || draft.get('formerLines', tick.id)?.quantity === 0);
+    const stray = strayLineOf(draft, tick.adds);
+    const boughtOn = tick.boughtOn ?? now.slice(0, 10);
     if (isOwnLine && line.status === 'bought') {
-        return;
+        return stray && tickLine(context, {...basisOf(stray), boughtOn});
     }
     const goods = tickedGoods(tick, line);
     const {catalogItemId, quantity, unit} = goods;
-    const boughtOn = tick.boughtOn ?? now.slice(0, 10);
     if (homeItem(context, catalogItemId).isFood) {
         const entry = {id: entryIdOf(tick, goods), catalogItemId, boughtAt: boughtOn, amount: quantity, unit};
         stockEntry(context, entry, changeId);
     }
-    if (!isOwnLine || line.catalogItemId !== catalogItemId || line.quantity !== quantity || line.unit !== unit) {
-        return {standing: line};
+    if (isOwnLine && line.catalogItemId === catalogItemId && line.quantity === quantity && line.unit === unit) {
+        return markBought(context, line, boughtOn);
     }
-    draft.put('groceryItems', revise(line, {status: 'bought', boughtAt: now, boughtOn, tickId: changeId}, changeId));
+    if (stray) {
+        markBought(context, stray, boughtOn);
+    }
+    return {standing: line};
 }
 
 export function untickLine(context: ChangeContext, untick: LineUpdate): Verdict {
     const {draft, changeId} = context;
     const line = draft.get('groceryItems', untick.id);
+    if (line?.status !== 'bought' && [untick.quantity, untick.unit, untick.note].some(field => field !== undefined)) {
+        return editLine(context, untick);
+    }
     if (!untick.tickId && line?.status === 'bought' && !isCurrent(untick, line)) {
         return {standing: line};
     }
@@ -56,7 +69,7 @@ export function untickLine(context: ChangeContext, untick: LineUpdate): Verdict 
     }
     // Also when the tick lost a conflict: it stocked the food all the same.
     draft.where('kitchenEntries', 'tickId', tickId).forEach(entry => draft.remove('kitchenEntries', entry.id));
-    if (line?.tickId === tickId) {
-        placeLine(context, revise(line, {status: 'open', boughtAt: null, boughtOn: null, tickId: null}, changeId));
+    for (const bought of draft.where('groceryItems', 'tickId', tickId)) {
+        placeLine(context, revise(bought, {status: 'open', boughtAt: null, boughtOn: null, tickId: null}, changeId));
     }
 }

@@ -65,7 +65,14 @@ export class Referee {
             assert.deepEqual([result.status, writes], ['refused', []], 'A former member changed a home');
         } else if (made) {
             try {
-                CHECKS[made.check]({...made, status: result.status, before, after, ledger: this.ledger});
+                CHECKS[made.check]({
+                    ...made,
+                    payload: change.payload,
+                    status: result.status,
+                    before,
+                    after,
+                    ledger: this.ledger,
+                });
             } catch (cause) {
                 throw new Error(`${cause.message}: ${JSON.stringify({made, writes})}`, {cause});
             }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {lineHolding, readerOf} from '@kitchen/core';
 
 /*
  * What each kind of change may do, stated without core's rules. A check gets the `payload`, the row that its author
@@ -67,27 +68,35 @@ export const CHECKS = {
 
     tick(change) {
         const {id, payload, seen, status, before, after, ledger} = change;
-        const wasBought = before.groceryItems[seen.id]?.status === 'bought';
+        const former = before.formerLines[seen.id];
+        const lineId = former?.quantity === 0 ? lineHolding(readerOf(before), seen.id)?.id : seen.id;
+        const wasBought = before.groceryItems[lineId]?.status === 'bought';
+        // The shopper's own adds, which the server kept apart from the line that they saw.
+        const stray = openLines(before).find(
+            line => payload.adds?.includes(line.id) && after.groceryItems[line.id].tickId === id,
+        );
         const purchase = JSON.stringify([seen.id, seen.version, seen.history, seen.quantity, seen.unit]);
         const isStocked = Boolean(before.kitchenEntries[ledger.entries.get(purchase)]);
-        const isDue = after.catalogItems[seen.catalogItemId].isFood && !wasBought && !isStocked;
+        const goods = wasBought ? stray : !isStocked && seen;
+        const isDue = after.catalogItems[seen.catalogItemId].isFood && goods;
         const made = entriesOnlyIn(after, before);
         assert.deepEqual(
             made.map(entry => [entry.tickId, entry.catalogItemId, entry.amount, entry.unit, entry.boughtAt]),
-            isDue ? [[id, seen.catalogItemId, seen.quantity, seen.unit, payload.boughtOn]] : [],
+            isDue ? [[id, seen.catalogItemId, goods.quantity, seen.unit, payload.boughtOn]] : [],
             'A purchase did not make exactly one entry',
         );
-        made.forEach(entry => ledger.entries.set(purchase, entry.id));
-        const bought = status === 'applied' && !wasBought ? hundredths(seen) : 0;
+        made.forEach(entry => wasBought || ledger.entries.set(purchase, entry.id));
+        const bought = status === 'applied' && !wasBought ? hundredths(seen) : stray ? hundredths(stray) : 0;
+        assert.ok(bought <= hundredths(seen), 'A tick bought more than it had seen');
         assert.equal(growth(change) + bought, 0, 'A tick bought what it had not seen');
     },
 
     untick(change) {
         const {payload, before, after} = change;
-        const line = before.groceryItems[payload.id];
+        const line = Object.values(before.groceryItems).find(({tickId}) => tickId === payload.tickId);
         const stocked = Object.values(before.kitchenEntries).filter(({tickId}) => tickId === payload.tickId);
         assert.deepEqual(entriesOnlyIn(before, after), stocked, 'An untick did not remove just its own entry');
-        assert.equal(growth(change), line?.tickId === payload.tickId ? hundredths(line) : 0, 'An untick miscounted');
+        assert.equal(growth(change), line ? hundredths(line) : 0, 'An untick miscounted');
     },
 
     edit: overwritesOnlyWhatWasSeen,

@@ -71,7 +71,11 @@ export class SyncLoop {
         const {api} = this.session;
         const served = this.callers.length;
         const wait = served > 0 || this.failures > 0 ? 0 : POLL_WAIT_SECONDS;
-        const isSameUser = (): boolean => this.state.getState().data.userId === userId;
+        // Signing out, even if the same user is back at once, takes away the rows that the answer builds on.
+        const isSameUser = (): boolean => {
+            const {data} = this.state.getState();
+            return data.userId === userId && data.cursor === cursor;
+        };
         this.isSending = queue.length > 0;
         try {
             const call = this.isSending
