@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
-import {TextInput, View} from 'react-native';
+import {Platform, TextInput, View} from 'react-native';
 import {fonts, makeStyles, sizes, useColors} from '../styles';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+
+/** Amounts take fractions, and the decimal keypads have no slash. */
+export const AMOUNT_KEYPAD = Platform.select({ios: 'numbers-and-punctuation', android: 'phone-pad'} as const);
 
 interface Props {
     /** What is counted, such as "Servings". The buttons are "Decrease servings" and "Increase servings". */
@@ -36,7 +39,7 @@ export function Stepper(props: Props): ReactElement {
                     onChangeText={onChangeText}
                     placeholder="–"
                     placeholderTextColor={colors.muted}
-                    inputMode="decimal"
+                    keyboardType={AMOUNT_KEYPAD}
                     selectTextOnFocus
                     style={styles.input}
                 />

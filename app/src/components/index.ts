@@ -15,7 +15,7 @@ export {SectionHeader} from './SectionHeader';
 export {Segments} from './Segments';
 export {Sheet} from './Sheet';
 export {StatusStrip} from './StatusStrip';
-export {Stepper} from './Stepper';
+export {AMOUNT_KEYPAD, Stepper} from './Stepper';
 export {SwitchRow} from './SwitchRow';
 export {Text} from './Text';
 export {TextField} from './TextField';

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, Fields, Form, Screen, SectionHeader, StatusStrip, TextField} from '../../components';
+import {skipHomeSetup} from '../../store';
 import {sizes} from '../../styles';
 import {useLeaveGuard, useNavigation, useTopBar} from '../../utils/navigation';
 import {useScreenScope} from '../../utils/navigation/context';
@@ -22,6 +23,12 @@ export function RecipeEdit(props: EditorProps): ReactElement {
 
     useTopBar({title: recipe ? 'Edit recipe' : 'New recipe', buttons: [{title: 'Save', onPress: () => void save()}]});
     useLeaveGuard(isDirty);
+    // Losing the home would otherwise swap the tabs for Home Setup, and take what is being typed with them.
+    useEffect(() => {
+        if (isDirty) {
+            void scope.store.dispatch(skipHomeSetup());
+        }
+    }, [isDirty, scope.store]);
 
     const bound = (field: 'name' | 'servings' | 'steps' | 'notes'): object => ({
         value: typed[field],

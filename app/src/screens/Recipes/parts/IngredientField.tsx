@@ -1,7 +1,7 @@
 import {type DraftLine, type DraftProblems, formatAmount, quantityOf} from '@kitchen/core';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Fields, Icon, IconButton, Row, TextField} from '../../../components';
+import {AMOUNT_KEYPAD, Fields, Icon, IconButton, Row, TextField} from '../../../components';
 import {sizes} from '../../../styles';
 
 const PARTS = ['name', 'quantity', 'unit', 'note'] as const;
@@ -41,7 +41,7 @@ export function IngredientField({line, problems, onChange, onRemove}: Props): Re
                     <View style={styles.pair}>
                         <TextField
                             label="Quantity"
-                            keyboardType="numbers-and-punctuation"
+                            keyboardType={AMOUNT_KEYPAD}
                             containerStyle={styles.half}
                             {...bound('quantity')}
                         />
