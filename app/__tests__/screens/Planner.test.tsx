@@ -67,6 +67,23 @@ test('a typed name becomes a placeholder with no ingredients panel, which any me
     await expectMeals(dad, 'Lunch, Tomorrow', ['Pizza']);
 });
 
+test.each([
+    ['a rename', phone => phone.press('Takeout, placeholder, Dinner, Today'), 'Meal', "Rename to 'Curry'", []],
+    ['a new recipe', phone => fromMenu(phone, 'Takeout', /^Turn into a recipe/), 'Name', 'Save', ['Curry']],
+])('%s leaves a meal that another member changed meanwhile', async (_what, open, field, save, saved) => {
+    const {mum, dad, setup} = await planners();
+    await setup.plan({name: 'Takeout'});
+    await open(mum);
+    await mum.type(field, 'Curry');
+    await typeMeal(dad, 'Takeout, placeholder, Dinner, Today', 'Pizza');
+    const recipeNames = () => Object.values(mum.store.getState().data.confirmed.recipes).map(({name}) => name);
+    await mum.waitFor(() => expect(recipeNames()).toContain('Pizza'));
+    await mum.press(save);
+    await mum.findByText('Updated by another member');
+    await mum.waitFor(() => expect(recipeNames().sort()).toEqual([...saved, 'Pizza']));
+    await expectMeals(mum, 'Dinner, Today', ['Pizza']);
+});
+
 test('a name that is too long stays in the box, with the reason', async () => {
     const {mum} = await planners();
     await typeMeal(mum, 'Add to Dinner, Today', 'a'.repeat(81));

@@ -1,10 +1,11 @@
 import {mealById, mealChoices, newId, planMealEdit, swapMealEdit, type Day, type Dish, type Slot} from '@kitchen/core';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chip, Chips, ErrorText, Fields, Form, Row, Screen, SearchBox, SectionHeader, Text} from '../../components';
+import {CONFLICT_NOTICE} from '../../services/sync/notices';
 import {selectToday, submit, useAppDispatch, useAppSelector} from '../../store';
 import {sizes} from '../../styles';
-import {useNavigation, useTopBar} from '../../utils/navigation';
+import {useNavigation, useToast, useTopBar} from '../../utils/navigation';
 import {placeName} from './labels';
 import {selectPlanRows} from './selectors';
 
@@ -20,11 +21,14 @@ const SHOWN_RECIPES = 40;
 export function MealPicker({date, slot, mealId}: Props): ReactElement {
     const dispatch = useAppDispatch();
     const {close} = useNavigation();
+    const toast = useToast();
     const rows = useAppSelector(selectPlanRows);
     const today = useAppSelector(selectToday);
-    // One id for the screen's life: a double tap plans one meal, and a meal removed meanwhile is planned again.
+    // One id for the screen's life: a meal removed meanwhile is planned again.
     const [id] = useState(() => mealId ?? newId());
     const meal = mealById(rows, id);
+    const [firstRecipeId] = useState(meal?.recipeId);
+    const isPicked = useRef(false);
     const [firstText] = useState(meal?.recipe.isPlaceholder ? meal.recipe.name : '');
     const [text, setText] = useState(firstText);
     const [problem, setProblem] = useState<string>();
@@ -33,10 +37,19 @@ export function MealPicker({date, slot, mealId}: Props): ReactElement {
     useTopBar({title: placeName({date, slot}, today)});
 
     function pick(dish: Dish): void {
+        if (isPicked.current) {
+            return;
+        }
+        if (mealId && meal && meal.recipeId !== firstRecipeId) {
+            toast(CONFLICT_NOTICE);
+            close();
+            return;
+        }
         const edit = mealId && meal ? swapMealEdit(meal, dish) : planMealEdit(dish, {date, slot}, today, id);
         const refusal = dispatch(submit([edit])).problem;
         setProblem(refusal);
         if (!refusal) {
+            isPicked.current = true;
             close();
         }
     }

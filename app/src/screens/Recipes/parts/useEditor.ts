@@ -12,6 +12,7 @@ import {
     type RecipeFields,
 } from '@kitchen/core';
 import {useRef, useState} from 'react';
+import {CONFLICT_NOTICE} from '../../../services/sync/notices';
 import {type AppState, dismissLostEdit, selectItemIndex, selectLostEdits, selectRows, submit} from '../../../store';
 import {confirm, useNavigation} from '../../../utils/navigation';
 import {useScreenScope} from '../../../utils/navigation/context';
@@ -39,6 +40,8 @@ interface Opening {
     id: string;
     recipe?: Recipe;
     lost?: LostText;
+    /** What the planned meal was, so that another member's swap is not undone. */
+    mealRecipeId?: string;
     typed: Typed;
 }
 
@@ -52,11 +55,12 @@ interface Editor {
     save: () => Promise<void>;
 }
 
-function openingOf(state: AppState, {recipeId, initialName, restoresLostEdit}: EditorProps): Opening {
+function openingOf(state: AppState, {recipeId, initialName, mealId, restoresLostEdit}: EditorProps): Opening {
     const recipe = selectRows(state).recipes[recipeId ?? ''];
     const lost = lostTexts(selectLostEdits(state)).find(each => restoresLostEdit && each.recipeId === recipeId);
     const typed = {...draftOf({name: initialName, ...recipe, ...lost?.fields}), unread: ''};
-    return {id: recipe?.id ?? newId(), recipe, lost, typed};
+    const mealRecipeId = selectRows(state).plannedMeals[mealId ?? '']?.recipeId;
+    return {id: recipe?.id ?? newId(), recipe, lost, mealRecipeId, typed};
 }
 
 export function useEditor(props: EditorProps): Editor {
@@ -87,9 +91,11 @@ export function useEditor(props: EditorProps): Editor {
         const current = rows.recipes[opening.id];
         if (!opening.recipe || !current) {
             const id = opening.recipe ? newId() : opening.id;
-            const {problem} = store.dispatch(submit(newRecipeEdits(id, fields, rows.plannedMeals[props.mealId ?? ''])));
-            if (problem) {
-                toast(problem);
+            const meal = rows.plannedMeals[props.mealId ?? ''];
+            const wasSwapped = meal !== undefined && meal.recipeId !== opening.mealRecipeId;
+            const {problem} = store.dispatch(submit(newRecipeEdits(id, fields, wasSwapped ? undefined : meal)));
+            if (problem || wasSwapped) {
+                toast(problem ?? CONFLICT_NOTICE);
             }
             return problem ? undefined : id;
         }
