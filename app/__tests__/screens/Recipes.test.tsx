@@ -203,6 +203,31 @@ test('a photo and text saved with a refused unshare stay off the other phone', a
     expect(recipeNamed(mum, 'Soup')).toMatchObject({notes: 'The secret', visibility: 'private'});
 });
 
+test.each([
+    ['Discard photo', false],
+    ['Share photo', true],
+])('a photo saved with an unshare that is then given up waits for the answer “%s”', async (answer, isShared) => {
+    const {mum, dad} = await inRecipes();
+    await write(mum, 'Soup', {shared: true});
+    await settled(mum);
+    await mum.press('Soup');
+    await setConnected(mum, false);
+    await mum.press('Edit');
+    await pick(mum, PHOTO);
+    await mum.press('Share with home');
+    await mum.press('Save');
+    await plan(dad, 'Soup', 'lunch');
+    await setConnected(mum, true);
+
+    await mum.press('Keep sharing');
+    await mum.findByText('Let your home see the new photo?');
+    expect(recipeNamed(dad, 'Soup').photoPath).toBeNull();
+    await mum.press(answer);
+    await mum.waitFor(() => expect(photoKeys(mum).join()).not.toContain('waiting'));
+    await until(mum, () => mum.store.getState().data.lostEdits.length === 0);
+    await dad.waitFor(() => expect(recipeNamed(dad, 'Soup').photoPath !== null).toBe(isShared));
+});
+
 test('deleting a recipe that is planned twice tells its owner, and the member who has it open', async () => {
     const {mum, dad} = await inRecipes();
     await write(mum, 'Soup', {shared: true});

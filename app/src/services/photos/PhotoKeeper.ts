@@ -52,6 +52,11 @@ export class PhotoKeeper {
         this.requestRound?.();
     }
 
+    async hasWaitingPhoto(recipeId: string): Promise<boolean> {
+        const key = waitingKey(this.store.getState(), recipeId);
+        return Boolean((await this.storage.getMany([key]))[key]);
+    }
+
     /** Forgets a photo that has not gone up yet. */
     async discard(recipeId: string): Promise<void> {
         await this.storage.removeMany([waitingKey(this.store.getState(), recipeId)]);
