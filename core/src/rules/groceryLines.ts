@@ -100,7 +100,9 @@ export function addLine(context: ChangeContext, payload: Payload<'groceryItems',
         tickId: null,
         ...FIRST_VERSION,
     };
-    const [listed] = unlessListed ? openLinesOf(draft, catalogItemId) : [];
+    // In order of id, so that every database and phone picks the same line.
+    const open = unlessListed ? openLinesOf(draft, catalogItemId).sort((a, b) => (a.id < b.id ? -1 : 1)) : [];
+    const listed = open.find(other => other.unit === unit) ?? open[0];
     if (listed) {
         // It adds nothing, but a tick that is queued for it must find the line.
         return retire(context, line, {foldedInto: listed.id, quantity: 0});

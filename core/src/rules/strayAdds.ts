@@ -1,3 +1,4 @@
+import {roundQuantity} from '../amounts';
 import type {GroceryItem} from '../entities';
 import {type Edit, MAX_NAMED_ADDS} from '../protocol';
 import type {RowReader} from '../rows';
@@ -8,8 +9,14 @@ import {FIRST_VERSION} from './versions';
  * makes it a line of its own. A tick or a delete of what the phone showed means that line too, so it names the adds.
  */
 
-function foldsInto(rows: RowReader, lineId: string): string[] {
-    return rows.where('formerLines', 'foldedInto', lineId).map(({id}) => id);
+/** None if the line was since edited down to less than they added: nobody may end more than they saw. */
+function unsentAddsIn(rows: RowReader, lineId: string, unsentIds: ReadonlySet<string>): string[] {
+    const folds = rows
+        .where('formerLines', 'foldedInto', lineId)
+        .filter(fold => fold.quantity && unsentIds.has(fold.id));
+    const added = roundQuantity(folds.reduce((sum, {quantity}) => sum + (quantity ?? 0), 0));
+    const shown = rows.get('groceryItems', lineId)?.quantity ?? 1;
+    return added <= shown ? folds.slice(0, MAX_NAMED_ADDS).map(({id}) => id) : [];
 }
 
 export function withFoldedAdds(rows: RowReader, edit: Edit, unsentIds: ReadonlySet<string>): Edit {
@@ -17,18 +24,15 @@ export function withFoldedAdds(rows: RowReader, edit: Edit, unsentIds: ReadonlyS
         return edit;
     }
     const endsLine = edit.op === 'delete' ? edit.payload.takeBack === undefined : edit.payload.status === 'bought';
-    const adds = endsLine ? foldsInto(rows, edit.payload.id).filter(id => unsentIds.has(id)) : [];
-    return adds.length > 0
-        ? ({...edit, payload: {...edit.payload, adds: adds.slice(0, MAX_NAMED_ADDS)}} as Edit)
-        : edit;
+    const adds = endsLine ? unsentAddsIn(rows, edit.payload.id, unsentIds) : [];
+    return adds.length > 0 ? ({...edit, payload: {...edit.payload, adds}} as Edit) : edit;
 }
 
 /** The open line that is made of these adds and of nothing else. */
 export function strayLineOf(rows: RowReader, adds: readonly string[] = []): GroceryItem | undefined {
+    const foldsInto = (line: GroceryItem): number =>
+        adds.filter(id => rows.get('formerLines', id)?.foldedInto === line.id).length;
     return adds
         .map(id => rows.get('groceryItems', id))
-        .find(line => {
-            const ownFolds = line ? foldsInto(rows, line.id).filter(id => adds.includes(id)) : [];
-            return line?.status === 'open' && line.version === FIRST_VERSION.version + ownFolds.length;
-        });
+        .find(line => line?.status === 'open' && line.version === FIRST_VERSION.version + foldsInto(line));
 }
