@@ -45,7 +45,9 @@ export function DateField({label, value, min, max, onChange, children}: DateFiel
         <>
             <Touchable
                 aria-label={label}
-                aria-valuetext={value ? DateTime.fromISO(value).toLocaleString(DateTime.DATE_FULL) : undefined}
+                aria-valuetext={
+                    value ? DateTime.fromISO(value, {zone: 'utc'}).toLocaleString(DateTime.DATE_FULL) : undefined
+                }
                 onPress={open}
                 style={styles.field}>
                 {children}
