@@ -32,18 +32,3 @@ export function feedsOf(table: Table, row: Row, rows: RowReader): string[] {
 export function canSee(viewer: Viewer, table: Table, row: Row, rows: RowReader): boolean {
     return feedsOf(table, row, rows).some(feed => feed === viewer.userId || feed === viewer.homeId);
 }
-
-/** Every feed that must hear of a write: those that held the row before it, and those that hold it after. */
-export function feedsOfWrite(
-    write: {table: Table; before?: Row; after?: Row},
-    rowsBefore: RowReader,
-    rowsAfter: RowReader,
-): string[] {
-    const {table, before, after} = write;
-    return [
-        ...new Set([
-            ...(before ? feedsOf(table, before, rowsBefore) : []),
-            ...(after ? feedsOf(table, after, rowsAfter) : []),
-        ]),
-    ];
-}
